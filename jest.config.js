@@ -1,0 +1,26 @@
+const ES_MODULE_PACKAGES = [
+  '@react-native.*',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify/flash-list',
+  'd3-.*',
+  'immer',
+  'internmap',
+  'react-error-boundary',
+  'react-native.*',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/__tests__'],
+  testMatch: ['**/*.test.ts?(x)'],
+  testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
+  testTimeout: 60000,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+};
