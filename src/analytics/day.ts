@@ -3,6 +3,12 @@ import { DAYS_PER_WEEK, MS_PER_DAY } from '../utils/time';
 /** A calendar date as the number of days since 1970-01-01. It has no time zone. */
 export type DayIndex = number;
 
+/** Both days are inclusive. The range is empty when firstDay is after lastDay. */
+export interface DayRange {
+  firstDay: DayIndex;
+  lastDay: DayIndex;
+}
+
 const EPOCH_WEEKDAY = 4;
 
 /** dateKey: YYYY-MM-DD. */
@@ -38,4 +44,8 @@ export function getWeekday(day: DayIndex): number {
 
 export function listWeekdays(weekStart: number): number[] {
   return Array.from({ length: DAYS_PER_WEEK }, (_, offset) => (weekStart + offset) % DAYS_PER_WEEK);
+}
+
+export function countDays({ firstDay, lastDay }: DayRange): number {
+  return Math.max(0, lastDay - firstDay + 1);
 }
