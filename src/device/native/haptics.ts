@@ -1,0 +1,14 @@
+import { trigger } from 'react-native-haptic-feedback';
+import type { Haptics } from '../DeviceServices';
+
+const FEEDBACK_TYPES = {
+  selection: 'selection',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const haptics: Haptics = {
+  playFeedback(type) {
+    trigger(FEEDBACK_TYPES[type]);
+  },
+};
