@@ -1,0 +1,170 @@
+package record
+
+import (
+	"errors"
+	"fmt"
+	"io"
+	"time"
+
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
+	"github.com/google/uuid"
+
+	"tallyline/server/internal/validation"
+)
+
+// maxRecordBytes is about four times the size of the largest valid record with every character escaped.
+const maxRecordBytes = 32 << 10
+
+// ErrInvalidRecord marks a *validation.Error that is inside a record, not in the structure around it.
+var ErrInvalidRecord = errors.New("invalid record")
+
+// Upload is the body of a save or a sync.
+type Upload struct {
+	Records Set
+	// Cursor is empty if the body has none.
+	Cursor string
+}
+
+// DuplicateIDError means that the record at Path repeats an id of the same array.
+type DuplicateIDError struct {
+	Path string
+	ID   uuid.UUID
+}
+
+func (e *DuplicateIDError) Error() string {
+	return fmt.Sprintf("%s repeats the id %s", e.Path, e.ID)
+}
+
+// DecodeUpload reads body one record at a time and stops at the first invalid one. Its error is a
+// *validation.Error, a *DuplicateIDError or a read error of body.
+func DecodeUpload(body io.Reader) (Upload, error) {
+	decoder := validation.NewDecoder(body)
+	upload, err := decodeUploadObject(decoder)
+	if err != nil {
+		return Upload{}, validation.DescribeJSONError(err)
+	}
+	if _, err := decoder.ReadToken(); !errors.Is(err, io.EOF) {
+		return Upload{}, &validation.Error{Reason: "must end after the record set"}
+	}
+	switch {
+	case upload.Records.Metrics == nil:
+		return Upload{}, &validation.Error{Path: "metrics", Reason: "is required"}
+	case upload.Records.Entries == nil:
+		return Upload{}, &validation.Error{Path: "entries", Reason: "is required"}
+	case upload.Records.ChartConfigs == nil:
+		return Upload{}, &validation.Error{Path: "chartConfigs", Reason: "is required"}
+	}
+	return upload, nil
+}
+
+func decodeUploadObject(decoder *jsontext.Decoder) (Upload, error) {
+	if _, err := readToken(decoder, jsontext.KindBeginObject, "must be an object"); err != nil {
+		return Upload{}, err
+	}
+	var upload Upload
+	for decoder.PeekKind() != jsontext.KindEndObject {
+		fieldName, err := decoder.ReadToken()
+		if err != nil {
+			return Upload{}, err
+		}
+		switch fieldName.String() {
+		case "metrics":
+			upload.Records.Metrics, err = decodeArray(decoder, func() schema { return new(metric) })
+		case "entries":
+			upload.Records.Entries, err = decodeArray(decoder, func() schema { return new(entry) })
+		case "chartConfigs":
+			upload.Records.ChartConfigs, err = decodeArray(decoder, func() schema { return new(chartConfig) })
+		case "cursor":
+			upload.Cursor, err = readToken(decoder, jsontext.KindString, "must be text")
+		default:
+			err = validation.NewUnknownFieldError(decoder.StackPointer())
+		}
+		if err != nil {
+			return Upload{}, err
+		}
+	}
+	_, err := decoder.ReadToken() // The closing brace.
+	return upload, err
+}
+
+func decodeArray(decoder *jsontext.Decoder, newSchema func() schema) ([]Record, error) {
+	arrayName := decoder.StackPointer().LastToken()
+	if _, err := readToken(decoder, jsontext.KindBeginArray, "must be an array"); err != nil {
+		return nil, err
+	}
+	records := []Record{}
+	seenIDs := map[uuid.UUID]bool{}
+	formatCurrentPath := func() string { return fmt.Sprintf("%s[%d]", arrayName, len(records)) }
+	for decoder.PeekKind() != jsontext.KindEndArray {
+		data, err := decoder.ReadValue()
+		if err != nil {
+			return nil, err
+		}
+		record, err := decodeRecord(data, newSchema())
+		if validationError, ok := errors.AsType[*validation.Error](err); ok {
+			return nil, fmt.Errorf("%w: %w", ErrInvalidRecord, validationError.WithParent(formatCurrentPath()))
+		}
+		if err != nil {
+			return nil, err
+		}
+		if seenIDs[record.ID] {
+			return nil, &DuplicateIDError{Path: formatCurrentPath(), ID: record.ID}
+		}
+		seenIDs[record.ID] = true
+		records = append(records, record)
+	}
+	_, err := decoder.ReadToken() // The closing bracket.
+	return records, err
+}
+
+func decodeRecord(data []byte, value schema) (Record, error) {
+	if len(data) > maxRecordBytes {
+		return Record{}, &validation.Error{Reason: fmt.Sprintf("must be at most %d bytes", maxRecordBytes)}
+	}
+	if err := validation.DecodeJSON(data, value); err != nil {
+		return Record{}, err
+	}
+	fields := value.getMetadata()
+	if fields.deleted != nil && *fields.deleted {
+		// The other fields are discarded, so they are optional.
+		if err := validation.CheckFields(value, "ID", "MetricID", "UpdatedAt"); err != nil {
+			return Record{}, err
+		}
+		return newRecord(fields, nil), nil
+	}
+	if err := validation.CheckStruct(value); err != nil {
+		return Record{}, err
+	}
+	content, err := json.Marshal(value)
+	if err != nil {
+		return Record{}, fmt.Errorf("encode record: %w", err)
+	}
+	return newRecord(fields, content), nil
+}
+
+// newRecord returns a tombstone if content is nil.
+func newRecord(fields metadata, content []byte) Record {
+	record := Record{
+		ID:        uuid.UUID(*fields.id),
+		UpdatedAt: time.Time(*fields.updatedAt),
+		Deleted:   content == nil,
+		Content:   content,
+	}
+	if fields.metricID != nil {
+		record.MetricID = uuid.NullUUID{UUID: uuid.UUID(*fields.metricID), Valid: true}
+	}
+	return record
+}
+
+// readToken returns the text of the next token, or an error with mismatchReason if it has another kind.
+func readToken(decoder *jsontext.Decoder, expectedKind jsontext.Kind, mismatchReason string) (string, error) {
+	token, err := decoder.ReadToken()
+	if err != nil {
+		return "", err
+	}
+	if token.Kind() != expectedKind {
+		return "", &validation.Error{Path: decoder.StackPointer().LastToken(), Reason: mismatchReason}
+	}
+	return token.String(), nil
+}
