@@ -8,7 +8,11 @@ const MIN_PAGE_SIZE = PAGE_SIZE / 2;
 
 export type Page = readonly object[];
 
-function containsPageAt(records: readonly object[], startIndex: number, page: Page): boolean {
+function canReusePage(page: Page, records: readonly object[], startIndex: number): boolean {
+  const isLastPage = startIndex + page.length === records.length;
+  if (page.length < MIN_PAGE_SIZE && !isLastPage) {
+    return false;
+  }
   for (let offset = 0; offset < page.length; offset++) {
     if (records[startIndex + offset] !== page[offset]) {
       return false;
@@ -38,7 +42,7 @@ export function paginate(records: readonly object[], previousPages: readonly Pag
     const page = pagesByFirstRecord.get(records[index]);
     const changedCount = index - pagedCount;
     const canEndPage = changedCount === 0 || changedCount >= MIN_PAGE_SIZE;
-    if (page && canEndPage && containsPageAt(records, index, page)) {
+    if (page && canEndPage && canReusePage(page, records, index)) {
       pages.push(...splitEvenly(records.slice(pagedCount, index)), page);
       index += page.length;
       pagedCount = index;
