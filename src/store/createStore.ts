@@ -12,6 +12,7 @@ import {
 } from './persistence';
 import { rootReducer } from './rootReducer';
 import { clockUpdated, localeUpdated } from './slices/deviceSlice';
+import { sessionCheckMiddleware } from './thunks/sessionThunks';
 
 export type StoreServices = Pick<DeviceServices, 'storage' | 'keychain' | 'locale'>;
 
@@ -35,7 +36,7 @@ export function createStore(services: StoreServices, backupService: BackupServic
         // Both checks would visit every entry of the state and of an action in debug builds.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(readFailureMiddleware, writeRetryMiddleware),
+      }).concat(readFailureMiddleware, writeRetryMiddleware, sessionCheckMiddleware),
   });
   store.dispatch(clockUpdated(Date.now()));
   store.dispatch(localeUpdated(services.locale.getLocale()));

@@ -16,7 +16,13 @@ import {
 } from './slices/storageSlice';
 
 const PERSIST_KEY = 'root';
-const PERSISTED_SLICES = ['records', 'settings', 'timers'] satisfies (keyof RootState)[];
+const PERSISTED_SLICES = [
+  'records',
+  'settings',
+  'timers',
+  'session',
+  'sync',
+] satisfies (keyof RootState)[];
 
 interface StateStorage {
   readState(): Promise<StoredState | undefined>;

@@ -1,10 +1,17 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { recordsEdited } from './recordsSlice';
+import pick from 'lodash/pick';
+import type { Tombstone } from '../../models/localRecords';
+import type { Metric } from '../../models/metric';
+import { recordsEdited, recordsSynchronized } from './recordsSlice';
 
 /** The start timestamp of each running timer, by metric id. */
 type TimersState = Partial<Record<string, string>>;
 
 const initialState: TimersState = {};
+
+function supportsTimer(metric: Metric | Tombstone): boolean {
+  return !metric.deleted && metric.kind === 'duration';
+}
 
 export const timersSlice = createSlice({
   name: 'timers',
@@ -23,13 +30,19 @@ export const timersSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(recordsEdited, (timers, action) => {
-      for (const metric of action.payload.metrics ?? []) {
-        if (metric.deleted || metric.kind !== 'duration') {
-          delete timers[metric.id];
+    builder
+      .addCase(recordsEdited, (timers, action) => {
+        for (const metric of action.payload.metrics ?? []) {
+          if (!supportsTimer(metric)) {
+            delete timers[metric.id];
+          }
         }
-      }
-    }),
+      })
+      .addCase(recordsSynchronized, (timers, action) => {
+        const metrics = action.payload.records.metrics.filter(supportsTimer);
+        const metricIds = metrics.map(metric => metric.id);
+        return pick(timers, metricIds);
+      }),
   selectors: {
     selectTimerStart: (timers, metricId: string) => timers[metricId],
   },

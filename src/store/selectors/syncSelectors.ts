@@ -1,0 +1,42 @@
+import sumBy from 'lodash/sumBy';
+import { MS_PER_DAY } from '../../utils/time';
+import type { RootState } from '../rootReducer';
+import { selectIsOnline, selectNow } from '../slices/deviceSlice';
+import { selectAccount, selectIsSignedIn } from '../slices/sessionSlice';
+
+const SYNC_OVERDUE_MS = 7 * MS_PER_DAY;
+
+export type ServerAccess = 'available' | 'signInRequired' | 'offline';
+
+export function selectServerAccess(state: RootState): ServerAccess {
+  if (!selectIsSignedIn(state)) {
+    return 'signInRequired';
+  }
+  return selectIsOnline(state) ? 'available' : 'offline';
+}
+
+/** The number of records that the next sync uploads. */
+export function selectPendingChangeCount({ sync, records }: RootState): number {
+  if (sync.cursor) {
+    return sync.pendingIds.length;
+  }
+  const entryCount = sumBy(Object.values(records.entriesByMetricId), entries => entries.length);
+  return (
+    records.metrics.length +
+    records.chartConfigs.length +
+    records.entryTombstones.length +
+    entryCount
+  );
+}
+
+/** True when the user has an account and an edit has been unsynced for over 7 days. */
+export function selectIsSyncOverdue(state: RootState): boolean {
+  const { unsyncedSince = Infinity } = state.sync;
+  return selectAccount(state) !== undefined && selectNow(state) - unsyncedSince > SYNC_OVERDUE_MS;
+}
+
+/** True when the device's records were last synchronized with another account. */
+export function selectHasAccountChanged(state: RootState): boolean {
+  const { userId } = state.sync;
+  return userId !== undefined && userId !== selectAccount(state)?.userId;
+}
