@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import moment from 'moment';
 import type { Entry } from '../models/entry';
 import type { DayAttribution } from '../models/metric';
@@ -15,34 +16,48 @@ export interface Calendar extends Readonly<CalendarSettings> {
   readonly dayStartCache: Map<DayIndex, string>;
 }
 
+// No time zone changes its UTC offset twice within a batch and the day on either side of it.
+const BATCH_DAY_COUNT = 5;
+
 function getUtcOffsetMs(time: number): number {
   return moment(time).utcOffset() * MS_PER_MINUTE;
 }
 
 /**
- * Returns the first instant at which the local clock reaches dayStartHour on day. Date constructors
- * are not used, because engines resolve skipped and repeated local times differently.
+ * Returns the first instant at which the local clock reaches clockTime, given the UTC offsets before
+ * and after it. Date constructors differ between engines on skipped and repeated local times.
  */
-function computeDayStartTime(day: DayIndex, dayStartHour: number): number {
-  const clockTime = day * MS_PER_DAY + dayStartHour * MS_PER_HOUR;
-  const previousOffset = getUtcOffsetMs(clockTime - MS_PER_DAY);
-  const nextOffset = getUtcOffsetMs(clockTime + MS_PER_DAY);
-  const latestTime = clockTime - Math.min(previousOffset, nextOffset);
-  let time = clockTime - Math.max(previousOffset, nextOffset);
-  while (time < latestTime && time + getUtcOffsetMs(time) < clockTime) {
-    time += MS_PER_MINUTE;
+function resolveClockTime(clockTime: number, previousOffset: number, nextOffset: number): number {
+  const hasReachedClockTime = (time: number) => time + getUtcOffsetMs(time) >= clockTime;
+  const earliestTime = clockTime - Math.max(previousOffset, nextOffset);
+  if (previousOffset === nextOffset || hasReachedClockTime(earliestTime)) {
+    return earliestTime;
+  }
+  let time = clockTime - Math.min(previousOffset, nextOffset);
+  // The loop runs only when a transition skips clockTime.
+  while (hasReachedClockTime(time - MS_PER_MINUTE)) {
+    time -= MS_PER_MINUTE;
   }
   return time;
 }
 
+/** Caches the whole batch that contains day, because reading the offsets is the main cost. */
+function cacheDayStart({ dayStartHour, dayStartCache }: Calendar, day: DayIndex): string {
+  const firstDay = Math.floor(day / BATCH_DAY_COUNT) * BATCH_DAY_COUNT;
+  const getClockTime = (index: number) =>
+    (firstDay + index) * MS_PER_DAY + dayStartHour * MS_PER_HOUR;
+  const previousOffset = getUtcOffsetMs(getClockTime(-1));
+  const nextOffset = getUtcOffsetMs(getClockTime(BATCH_DAY_COUNT));
+  const dayStarts = times(BATCH_DAY_COUNT, index =>
+    new Date(resolveClockTime(getClockTime(index), previousOffset, nextOffset)).toISOString(),
+  );
+  dayStarts.forEach((dayStart, index) => dayStartCache.set(firstDay + index, dayStart));
+  return dayStarts[day - firstDay];
+}
+
 /** Returns the first instant of day in toISOString() form. The day ends where day + 1 starts. */
 export function getDayStart(calendar: Calendar, day: DayIndex): string {
-  let dayStart = calendar.dayStartCache.get(day);
-  if (dayStart === undefined) {
-    dayStart = new Date(computeDayStartTime(day, calendar.dayStartHour)).toISOString();
-    calendar.dayStartCache.set(day, dayStart);
-  }
-  return dayStart;
+  return calendar.dayStartCache.get(day) ?? cacheDayStart(calendar, day);
 }
 
 /** timestamp must be in toISOString() form. */

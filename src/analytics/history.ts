@@ -17,31 +17,54 @@ export interface MetricHistory {
 export const MAX_ENTRY_SPAN_DAYS = MAX_DURATION_SECONDS / SECONDS_PER_DAY + 1;
 
 /**
- * Visits the entries that count on a day of range, in timestamp order. day can decrease between
- * calls, because an entry that counts on its end day is sorted by its start.
+ * Visits the entries that count on a day of range, as slices [startIndex, endIndex) that share a
+ * day. A day can be visited again later, because an entry that counts on its end day is sorted by
+ * its start. Slices save a function call for each entry, which is the main cost on Hermes.
  */
-export function forEachEntryInRange(
+export function forEachDaySlice(
   { metric, entries, calendar }: MetricHistory,
   { firstDay, lastDay }: DayRange,
-  visitEntry: (entry: Entry, day: DayIndex) => void,
+  visitSlice: (day: DayIndex, startIndex: number, endIndex: number) => void,
 ): void {
-  let startDay = firstDay - MAX_ENTRY_SPAN_DAYS;
-  let nextDayStart = getDayStart(calendar, startDay + 1);
-  const startIndex = findLowerBound(entries, getDayStart(calendar, startDay));
-  const endIndex = findLowerBound(entries, getDayStart(calendar, lastDay + 1));
-
-  for (let index = startIndex; index < endIndex; index++) {
-    const entry = entries[index];
-    while (entry.timestamp >= nextDayStart) {
-      startDay++;
-      nextDayStart = getDayStart(calendar, startDay + 1);
-    }
-    const spansDays = entry.endTimestamp !== undefined && entry.endTimestamp >= nextDayStart;
-    const day = spansDays ? getEntryDay(calendar, entry, metric.dayAttribution) : startDay;
-    if (day >= firstDay && day <= lastDay) {
-      visitEntry(entry, day);
+  function visitSliceInRange(day: DayIndex, startIndex: number, endIndex: number) {
+    if (startIndex < endIndex && day >= firstDay && day <= lastDay) {
+      visitSlice(day, startIndex, endIndex);
     }
   }
+
+  const firstStartDay = firstDay - MAX_ENTRY_SPAN_DAYS;
+  const rangeEndIndex = findLowerBound(entries, getDayStart(calendar, lastDay + 1));
+  let index = findLowerBound(entries, getDayStart(calendar, firstStartDay));
+
+  for (let startDay = firstStartDay; index < rangeEndIndex; startDay++) {
+    const nextDayStart = getDayStart(calendar, startDay + 1);
+    let sliceStartIndex = index;
+    for (; index < rangeEndIndex; index++) {
+      const entry = entries[index];
+      if (entry.timestamp >= nextDayStart) {
+        break;
+      }
+      if (entry.endTimestamp !== undefined && entry.endTimestamp >= nextDayStart) {
+        visitSliceInRange(startDay, sliceStartIndex, index);
+        visitSliceInRange(getEntryDay(calendar, entry, metric.dayAttribution), index, index + 1);
+        sliceStartIndex = index + 1;
+      }
+    }
+    visitSliceInRange(startDay, sliceStartIndex, index);
+  }
+}
+
+/** Visits the entries that count on a day of range, in timestamp order; see forEachDaySlice. */
+export function forEachEntryInRange(
+  history: MetricHistory,
+  range: DayRange,
+  visitEntry: (entry: Entry, day: DayIndex) => void,
+): void {
+  forEachDaySlice(history, range, (day, startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      visitEntry(history.entries[index], day);
+    }
+  });
 }
 
 /** Returns the earliest day on which an entry counts, or today when there is no earlier one. */

@@ -20,36 +20,32 @@ export interface SampleQuery {
   filters?: ChartFilters;
 }
 
-/** Visits the matching samples in timestamp order, without allocating them. */
-export function forEachSample(
-  history: MetricHistory,
-  { range, valueField, filters = {} }: SampleQuery,
-  visitSample: (value: number, day: DayIndex, entry: Entry) => void,
-): void {
-  const measurement = getMeasurement(history.metric, valueField);
+type SampleFilter = (value: number, day: DayIndex, entry: Entry) => boolean;
+
+/** Returns undefined when filters is empty. */
+export function createSampleFilter(filters: ChartFilters = {}): SampleFilter | undefined {
+  if (Object.keys(filters).length === 0) {
+    return undefined;
+  }
   const { min = -Infinity, max = Infinity, noteContains = '', weekdays = [] } = filters;
   const noteQuery = normalizeSearchText(noteContains);
-  const hasNoteFilter = noteQuery !== '';
-  const hasWeekdayFilter = weekdays.length > 0;
-
-  forEachEntryInRange(history, range, (entry, day) => {
-    const value = getEntryValue(entry, measurement);
-    if (value === undefined || value < min || value > max) {
-      return;
-    }
-    if (hasWeekdayFilter && !weekdays.includes(getWeekday(day))) {
-      return;
-    }
-    if (hasNoteFilter && !(entry.note && normalizeSearchText(entry.note).includes(noteQuery))) {
-      return;
-    }
-    visitSample(value, day, entry);
-  });
+  return (value, day, { note }) =>
+    value >= min &&
+    value <= max &&
+    (weekdays.length === 0 || weekdays.includes(getWeekday(day))) &&
+    (noteQuery === '' || (note !== undefined && normalizeSearchText(note).includes(noteQuery)));
 }
 
-/** Applies the range, value field and filter stages of the series pipeline. */
+/** Applies the range, value field and filter stages of the series pipeline, in timestamp order. */
 export function filterSamples(history: MetricHistory, query: SampleQuery): Sample[] {
+  const measurement = getMeasurement(history.metric, query.valueField);
+  const matchesFilters = createSampleFilter(query.filters);
   const samples: Sample[] = [];
-  forEachSample(history, query, (value, day, entry) => samples.push({ value, day, entry }));
+  forEachEntryInRange(history, query.range, (entry, day) => {
+    const value = getEntryValue(entry, measurement);
+    if (value !== undefined && (!matchesFilters || matchesFilters(value, day, entry))) {
+      samples.push({ value, day, entry });
+    }
+  });
   return samples;
 }

@@ -20,15 +20,21 @@ export function hasTimeAxis(grouping: Grouping): boolean {
   return grouping !== 'hourOfDay' && grouping !== 'weekday';
 }
 
+// Object spread is too slow on Hermes for a series with one point for each entry.
+function replaceValue(point: SeriesPoint, value: number): SeriesPoint {
+  const { key, start, end, entryCount, isPartial, entry } = point;
+  return { key, start, end, value, entryCount, isPartial, entry };
+}
+
 function computeDifferences(points: SeriesPoint[]): SeriesPoint[] {
-  return pairs(points, (previous, point) => ({ ...point, value: point.value - previous.value }));
+  return pairs(points, (previous, point) => replaceValue(point, point.value - previous.value));
 }
 
 function accumulateValues(points: SeriesPoint[]): SeriesPoint[] {
   let runningTotal = 0;
   return points.map(point => {
     runningTotal += point.value;
-    return { ...point, value: runningTotal };
+    return replaceValue(point, runningTotal);
   });
 }
 

@@ -6,7 +6,7 @@ import { HOURS_PER_DAY } from '../utils/time';
 import { getWeekday, listWeekdays, type DayIndex } from './day';
 import type { MetricHistory } from './history';
 import { createLocalTimeReader } from './localTime';
-import { forEachSample, type SampleQuery } from './samples';
+import { filterSamples, type SampleQuery } from './samples';
 import { aggregateTotal, groupByPeriod } from './totals';
 
 export interface SeriesPoint {
@@ -32,13 +32,11 @@ interface GroupingQuery extends SampleQuery {
 
 function listEntryPoints(history: MetricHistory, query: GroupingQuery): SeriesPoint[] {
   const { getFractionalDay } = createLocalTimeReader(history.calendar);
-  const points: SeriesPoint[] = [];
-  forEachSample(history, query, (value, day, entry) => {
+  return filterSamples(history, query).map(({ value, day, entry }) => {
     // An entry that counts on its end day can start before the range.
     const start = Math.max(query.range.firstDay, getFractionalDay(entry.timestamp));
-    points.push({ key: day, start, end: start, value, entryCount: 1, isPartial: false, entry });
+    return { key: day, start, end: start, value, entryCount: 1, isPartial: false, entry };
   });
-  return points;
 }
 
 function listPeriodPoints(
@@ -48,7 +46,9 @@ function listPeriodPoints(
 ): SeriesPoint[] {
   const { range, aggregate } = query;
   const points: SeriesPoint[] = [];
-  groupByPeriod(history, period, query).forEach(total => {
+  const totals = groupByPeriod(history, period, query);
+  for (let index = 0; index < totals.length; index++) {
+    const total = totals[index];
     const { firstDay, lastDay, entryCount } = total;
     const value = aggregateTotal(total, aggregate);
     if (value !== undefined) {
@@ -62,7 +62,7 @@ function listPeriodPoints(
         isPartial,
       });
     }
-  });
+  }
   return points;
 }
 
@@ -74,7 +74,7 @@ function listCyclePoints(
   getKey: (day: DayIndex, entry: Entry) => number,
 ): SeriesPoint[] {
   const totalsByKey = keys.map(() => ({ sum: 0, entryCount: 0 }));
-  forEachSample(history, query, (value, day, entry) => {
+  filterSamples(history, query).forEach(({ value, day, entry }) => {
     const total = totalsByKey[getKey(day, entry)];
     total.sum += value;
     total.entryCount++;

@@ -1,9 +1,9 @@
-import { getMeasurement } from '../models/measurement';
+import { getEntryValue, getMeasurement } from '../models/measurement';
 import type { Aggregate, Period } from '../models/metric';
 import type { DayRange } from './day';
-import type { MetricHistory } from './history';
+import { forEachDaySlice, type MetricHistory } from './history';
 import { getPeriodRange } from './periods';
-import { forEachSample, type SampleQuery } from './samples';
+import { createSampleFilter, type SampleQuery } from './samples';
 
 export interface Total {
   sum: number;
@@ -21,30 +21,55 @@ export function aggregateTotal(total: Total, aggregate: Aggregate): number | und
   return total.entryCount > 0 ? total.sum / total.entryCount : undefined;
 }
 
+function groupByDay(history: MetricHistory, query: SampleQuery): PeriodTotal[] {
+  const { firstDay, lastDay } = query.range;
+  const totals: PeriodTotal[] = [];
+  for (let day = firstDay; day <= lastDay; day++) {
+    totals.push({ firstDay: day, lastDay: day, sum: 0, entryCount: 0 });
+  }
+
+  const { metric, entries } = history;
+  const measurement = getMeasurement(metric, query.valueField);
+  // Reading value1 without a call saves a fifth of this function's time on Hermes.
+  const readsValue1 = measurement.field === 1 && measurement.kind !== 'event';
+  const matchesFilters = createSampleFilter(query.filters);
+  forEachDaySlice(history, query.range, (day, startIndex, endIndex) => {
+    let sum = 0;
+    let entryCount = 0;
+    for (let index = startIndex; index < endIndex; index++) {
+      const entry = entries[index];
+      const value = readsValue1 ? entry.value1 : getEntryValue(entry, measurement);
+      if (value !== undefined && (!matchesFilters || matchesFilters(value, day, entry))) {
+        sum += value;
+        entryCount++;
+      }
+    }
+    const total = totals[day - firstDay];
+    total.sum += sum;
+    total.entryCount += entryCount;
+  });
+  return totals;
+}
+
 /** Returns one total for each period that overlaps query.range, empty ones too, oldest first. */
 export function groupByPeriod(
   history: MetricHistory,
   period: Period,
   query: SampleQuery,
 ): PeriodTotal[] {
-  const { range } = query;
-  const totals: PeriodTotal[] = [];
-  const totalsByDayOffset: PeriodTotal[] = [];
-
-  let lastTotal: PeriodTotal | undefined;
-  for (let day = range.firstDay; day <= range.lastDay; day++) {
-    if (!lastTotal || day > lastTotal.lastDay) {
-      const { firstDay, lastDay } = getPeriodRange(history.calendar, period, day);
-      lastTotal = { firstDay, lastDay, sum: 0, entryCount: 0 };
-      totals.push(lastTotal);
-    }
-    totalsByDayOffset.push(lastTotal);
+  const dayTotals = groupByDay(history, query);
+  if (period === 'day') {
+    return dayTotals;
   }
-
-  forEachSample(history, query, (value, day) => {
-    const total = totalsByDayOffset[day - range.firstDay];
-    total.sum += value;
-    total.entryCount++;
+  const totals: PeriodTotal[] = [];
+  let total: PeriodTotal | undefined;
+  dayTotals.forEach(({ firstDay: day, sum, entryCount }) => {
+    if (!total || day > total.lastDay) {
+      total = { ...getPeriodRange(history.calendar, period, day), sum: 0, entryCount: 0 };
+      totals.push(total);
+    }
+    total.sum += sum;
+    total.entryCount += entryCount;
   });
   return totals;
 }
