@@ -76,7 +76,7 @@ func decodeUploadObject(decoder *jsontext.Decoder) (Upload, error) {
 		case "chartConfigs":
 			upload.Records.ChartConfigs, err = decodeArray(decoder, func() schema { return new(chartConfig) })
 		case "cursor":
-			upload.Cursor, err = readToken(decoder, jsontext.KindString, "must be text")
+			upload.Cursor, err = decodeCursor(decoder)
 		default:
 			err = validation.NewUnknownFieldError(decoder.StackPointer())
 		}
@@ -86,6 +86,14 @@ func decodeUploadObject(decoder *jsontext.Decoder) (Upload, error) {
 	}
 	_, err := decoder.ReadToken() // The closing brace.
 	return upload, err
+}
+
+func decodeCursor(decoder *jsontext.Decoder) (string, error) {
+	cursor, err := readToken(decoder, jsontext.KindString, "must be text")
+	if err == nil && cursor == "" {
+		return "", &validation.Error{Path: "cursor", Reason: "must not be empty"}
+	}
+	return cursor, err
 }
 
 func decodeArray(decoder *jsontext.Decoder, newSchema func() schema) ([]Record, error) {
