@@ -35,17 +35,7 @@ func loadOrCreateCertificate(directory string) (tls.Certificate, error) {
 	if err != nil {
 		return tls.Certificate{}, err
 	}
-	certificatePEM, keyPEM, err := selfsigned.GenerateCertificate("localhost", multicastDNSName)
-	if err != nil {
-		return tls.Certificate{}, err
-	}
-	if err := os.WriteFile(keyPath, keyPEM, 0o600); err != nil {
-		return tls.Certificate{}, err
-	}
-	if err := os.WriteFile(certificatePath, certificatePEM, 0o600); err != nil {
-		return tls.Certificate{}, err
-	}
-	return tls.X509KeyPair(certificatePEM, keyPEM)
+	return selfsigned.CreateCertificate(certificatePath, keyPath, "localhost", multicastDNSName)
 }
 
 // getMulticastDNSName returns the name by which an iPhone on the same network finds this host.

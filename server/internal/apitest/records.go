@@ -7,6 +7,9 @@ import (
 	"github.com/google/uuid"
 )
 
+// TimestampLayout is the output format of JavaScript's Date.toISOString.
+const TimestampLayout = "2006-01-02T15:04:05.000Z"
+
 // Object is a JSON object. Numbers that a test compares with a response must be float64.
 type Object = map[string]any
 
@@ -23,6 +26,15 @@ func NewMetric() Record {
 		"name": "Water", "category": "Health", "kind": "number", "colour": "#1A73E8",
 		"archived": false, "createdAt": formatMinute(0), "deleted": false,
 	})
+}
+
+// NewMetrics returns count results of NewMetric.
+func NewMetrics(count int) []Record {
+	metrics := make([]Record, count)
+	for index := range metrics {
+		metrics[index] = NewMetric()
+	}
+	return metrics
 }
 
 // NewEntry returns an entry of metric with only the required fields, updated at minute 0.
@@ -109,5 +121,5 @@ func (d Download) ListRecords() []Record {
 }
 
 func formatMinute(minute int) string {
-	return time.Date(2026, time.March, 14, 0, minute, 0, 0, time.UTC).Format("2006-01-02T15:04:05.000Z")
+	return time.Date(2026, time.March, 14, 0, minute, 0, 0, time.UTC).Format(TimestampLayout)
 }

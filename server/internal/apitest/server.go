@@ -5,7 +5,6 @@ package apitest
 import (
 	"context"
 	"crypto/rand"
-	"crypto/tls"
 	"log/slog"
 	"os"
 	"path/filepath"
@@ -53,9 +52,8 @@ func StartServer(t testing.TB, overrides ...Override) *Server {
 	mailbox := StartMailbox(t)
 	mailer, err := mail.NewSMTPMailer(mailbox.Settings)
 	require.NoError(t, err)
-	certificatePEM, keyPEM, err := selfsigned.GenerateCertificate("localhost")
-	require.NoError(t, err)
-	certificate, err := tls.X509KeyPair(certificatePEM, keyPEM)
+	certificatePath, keyPath := filepath.Join(t.TempDir(), "certificate.pem"), filepath.Join(t.TempDir(), "key.pem")
+	certificate, err := selfsigned.CreateCertificate(certificatePath, keyPath, "localhost")
 	require.NoError(t, err)
 
 	settings := config.Config{

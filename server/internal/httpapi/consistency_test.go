@@ -43,7 +43,7 @@ func TestConcurrentSyncsLoseNothing(t *testing.T) {
 func TestSummaryCountsMatchRestoreAfterRandomSyncs(t *testing.T) {
 	_, user := startWithUser(t)
 	var records []apitest.Record
-	for _, metric := range createMetrics(3) {
+	for _, metric := range apitest.NewMetrics(3) {
 		records = append(records, metric, apitest.NewEntry(metric), apitest.NewEntry(metric), apitest.NewEntry(metric))
 	}
 	random := rand.New(rand.NewPCG(1, 2))
@@ -68,7 +68,7 @@ func TestInterruptedSaveKeepsEarlierBackup(t *testing.T) {
 	metric := apitest.NewMetric()
 	user.SaveRecords(metric, apitest.NewEntry(metric))
 	expected := user.RestoreRecords()
-	body := apitest.EncodeJSON(t, apitest.NewRecordSet(createMetrics(100)...))
+	body := apitest.EncodeJSON(t, apitest.NewRecordSet(apitest.NewMetrics(100)...))
 
 	request := user.StartSave(len(body))
 	request.WriteBytes(body[:len(body)/2])

@@ -43,7 +43,7 @@ func TestSaveSetsSavedAtInISOStringForm(t *testing.T) {
 
 	user.SaveRecords(apitest.NewMetric())
 
-	savedAt, err := time.Parse("2006-01-02T15:04:05.000Z", user.GetSummary().SavedAt)
+	savedAt, err := time.Parse(apitest.TimestampLayout, user.GetSummary().SavedAt)
 	require.NoError(t, err)
 	assert.WithinDuration(t, time.Now(), savedAt, time.Minute)
 }

@@ -9,20 +9,12 @@ import (
 	"tallyline/server/internal/apitest"
 )
 
-func createMetrics(count int) []apitest.Record {
-	metrics := make([]apitest.Record, count)
-	for index := range metrics {
-		metrics[index] = apitest.NewMetric()
-	}
-	return metrics
-}
-
 func TestSaveOverMetricLimitKeepsEarlierBackup(t *testing.T) {
 	_, user := startWithUser(t)
 	metric := apitest.NewMetric()
 	user.SaveRecords(metric)
 
-	response := user.SendJSON(http.MethodPut, "/data", apitest.NewRecordSet(createMetrics(201)...))
+	response := user.SendJSON(http.MethodPut, "/data", apitest.NewRecordSet(apitest.NewMetrics(201)...))
 
 	assert.Contains(t, response.RequireError(http.StatusUnprocessableEntity, "limit_exceeded"), "200 metrics")
 	assertRecords(t, user.RestoreRecords(), metric)
@@ -30,7 +22,7 @@ func TestSaveOverMetricLimitKeepsEarlierBackup(t *testing.T) {
 
 func TestSyncAppliesMetricLimitToMergedSet(t *testing.T) {
 	server, user := startWithUser(t)
-	cursor := user.SaveRecords(createMetrics(200)...)
+	cursor := user.SaveRecords(apitest.NewMetrics(200)...)
 
 	user.PostSync(cursor, apitest.NewMetric()).RequireError(http.StatusUnprocessableEntity, "limit_exceeded")
 
@@ -39,7 +31,7 @@ func TestSyncAppliesMetricLimitToMergedSet(t *testing.T) {
 
 func TestSyncAtMetricLimitCanReplaceMetric(t *testing.T) {
 	_, user := startWithUser(t)
-	metrics := createMetrics(200)
+	metrics := apitest.NewMetrics(200)
 	cursor := user.SaveRecords(metrics...)
 
 	user.SyncSince(cursor, apitest.NewMetric(), metrics[0].DeleteAt(1))

@@ -63,7 +63,7 @@ func TestUnsupportedMethodGetsJSONError(t *testing.T) {
 
 func TestResponseIsCompressed(t *testing.T) {
 	_, user := startWithUser(t)
-	user.SaveRecords(createMetrics(10)...)
+	user.SaveRecords(apitest.NewMetrics(10)...)
 
 	header := http.Header{"Accept-Encoding": {"gzip"}}
 	response := user.SendUnvalidated(apitest.Request{Method: http.MethodGet, Path: "/data", Header: header})

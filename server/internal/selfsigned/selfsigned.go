@@ -6,11 +6,13 @@ import (
 	"crypto/ecdsa"
 	"crypto/elliptic"
 	"crypto/rand"
+	"crypto/tls"
 	"crypto/x509"
 	"crypto/x509/pkix"
 	"encoding/pem"
 	"fmt"
 	"net"
+	"os"
 	"time"
 )
 
@@ -20,12 +22,25 @@ const validity = 820 * 24 * time.Hour
 // androidEmulatorHostIP is the address at which an Android emulator reaches its host's loopback.
 var androidEmulatorHostIP = net.IP{10, 0, 2, 2}
 
-// GenerateCertificate returns a certificate for dnsNames and the loopback addresses, and its private
-// key, both in PEM.
-//
-// It is a CA certificate, because Android and iOS install no other kind as trusted. Name constraints
-// keep a device that trusts it from accepting it as the issuer for any other host.
-func GenerateCertificate(dnsNames ...string) (certificatePEM, keyPEM []byte, err error) {
+// CreateCertificate generates a certificate for dnsNames and the loopback addresses, and writes it and
+// its private key as PEM files.
+func CreateCertificate(certificatePath, keyPath string, dnsNames ...string) (tls.Certificate, error) {
+	certificatePEM, keyPEM, err := generateCertificate(dnsNames)
+	if err != nil {
+		return tls.Certificate{}, err
+	}
+	if err := os.WriteFile(keyPath, keyPEM, 0o600); err != nil {
+		return tls.Certificate{}, err
+	}
+	if err := os.WriteFile(certificatePath, certificatePEM, 0o644); err != nil {
+		return tls.Certificate{}, err
+	}
+	return tls.X509KeyPair(certificatePEM, keyPEM)
+}
+
+// generateCertificate returns a CA, because Android and iOS install no other kind as trusted. Name
+// constraints keep a device that trusts it from accepting it as the issuer for any other host.
+func generateCertificate(dnsNames []string) (certificatePEM, keyPEM []byte, err error) {
 	key, err := ecdsa.GenerateKey(elliptic.P256(), rand.Reader)
 	if err != nil {
 		return nil, nil, fmt.Errorf("generate private key: %w", err)
