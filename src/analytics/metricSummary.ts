@@ -3,7 +3,7 @@ import { computeGoalProgress, type GoalProgress } from './goals';
 import { getEntryOverview, type EntryOverview, type MetricHistory } from './history';
 import { getRecentRange } from './ranges';
 import { computeCurrentStreak, getStreakPeriod } from './streaks';
-import { computeDailyValues } from './totals';
+import { computeDailyValues, type DailyValues } from './totals';
 
 export const SPARKLINE_DAY_COUNT = 14;
 
@@ -12,7 +12,7 @@ export interface MetricSummary extends EntryOverview {
   currentStreak: number;
   streakPeriod: Period;
   /** One value for each day, ending today; undefined for a day without entries. */
-  sparklineValues: (number | undefined)[];
+  sparklineValues: DailyValues;
   goalProgress?: GoalProgress;
 }
 

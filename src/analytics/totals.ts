@@ -13,6 +13,9 @@ export interface Total {
 /** firstDay and lastDay span the whole period; sum and entryCount cover its days in range. */
 export interface PeriodTotal extends Total, DayRange {}
 
+/** One value for each day of a range; undefined for a day without one. */
+export type DailyValues = (number | undefined)[];
+
 /** An empty total is 0 for 'sum' and undefined for 'avg'. */
 export function aggregateTotal(total: Total, aggregate: Aggregate): number | undefined {
   if (aggregate === 'sum') {
@@ -75,10 +78,7 @@ export function groupByPeriod(
 }
 
 /** Returns value 1 of each day of range by the metric's aggregate; undefined for an empty day. */
-export function computeDailyValues(
-  history: MetricHistory,
-  range: DayRange,
-): (number | undefined)[] {
+export function computeDailyValues(history: MetricHistory, range: DayRange): DailyValues {
   const { aggregate } = getMeasurement(history.metric);
   return groupByPeriod(history, 'day', { range }).map(total =>
     total.entryCount > 0 ? aggregateTotal(total, aggregate) : undefined,

@@ -1,0 +1,95 @@
+import meanBy from 'lodash/meanBy';
+import times from 'lodash/times';
+import { DAYS_PER_WEEK } from '../../utils/time';
+import { countFittedParameters, type Residuals } from './residuals';
+
+export const MIN_PAIRED_DAY_COUNT = 30;
+
+const MIN_COEFFICIENT = 0.3;
+const MIN_DAILY_T_SCORE = 3;
+/** The accepted probability that unrelated metrics yield any correlation. */
+const FAMILY_ERROR_RATE = 0.05;
+
+const WEEKDAY_OFFSETS = times(DAYS_PER_WEEK);
+
+export interface CorrelationTest {
+  /** Pearson's r of the residuals. */
+  coefficient: number;
+  /** The absolute Fisher z-score at the effective sample size. */
+  zScore: number;
+  /** The absolute t-score of the daily products x * y; low when a few days make the coefficient. */
+  dailyTScore: number;
+}
+
+// This loop runs 59,700 times for 200 metrics, so it allocates nothing for a day.
+function sumPairedDays(
+  { values: xValues }: Residuals,
+  { values: yValues }: Residuals,
+  lagDays: number,
+) {
+  let dayCount = 0;
+  let firstIndex = 0;
+  let lastIndex = 0;
+  let sumXX = 0;
+  let sumYY = 0;
+  let sumXY = 0;
+  let sumXXYY = 0;
+  const endIndex = xValues.length - lagDays;
+  for (let index = 0; index < endIndex; index++) {
+    const x = xValues[index];
+    const y = yValues[index + lagDays];
+    if (x !== undefined && y !== undefined) {
+      firstIndex = dayCount === 0 ? index : firstIndex;
+      lastIndex = index;
+      dayCount++;
+      sumXX += x * x;
+      sumYY += y * y;
+      sumXY += x * y;
+      sumXXYY += x * x * y * y;
+    }
+  }
+  return { dayCount, daySpan: lastIndex - firstIndex + 1, sumXX, sumYY, sumXY, sumXXYY };
+}
+
+/** Returns the factor by which shared structure raises the variance of a chance coefficient. */
+function estimateVarianceInflation(x: Residuals, y: Residuals): number {
+  const sharedAutocorrelation = Math.max(0, x.autocorrelation * y.autocorrelation);
+  const bartlettFactor = (1 + sharedAutocorrelation) / (1 - sharedAutocorrelation);
+  const weekdayFactor = meanBy(
+    WEEKDAY_OFFSETS,
+    offset => x.weekdayVariances[offset] * y.weekdayVariances[offset],
+  );
+  return Math.max(1, bartlettFactor * weekdayFactor);
+}
+
+/** Tests x against the y that follows it by lagDays. Returns undefined with too few paired days. */
+export function testCorrelation(
+  x: Residuals,
+  y: Residuals,
+  lagDays: number,
+): CorrelationTest | undefined {
+  const { dayCount, daySpan, sumXX, sumYY, sumXY, sumXXYY } = sumPairedDays(x, y, lagDays);
+  if (dayCount < MIN_PAIRED_DAY_COUNT) {
+    return undefined;
+  }
+  const coefficient = sumXY / Math.sqrt(sumXX * sumYY);
+  const effectiveDayCount =
+    (dayCount - countFittedParameters(daySpan)) / estimateVarianceInflation(x, y);
+  const fisherZ = Math.atanh(Math.min(1, Math.abs(coefficient)));
+  return {
+    coefficient,
+    zScore: fisherZ * Math.sqrt(Math.max(0, effectiveDayCount - 3)),
+    dailyTScore: Math.abs(sumXY) / Math.sqrt(sumXXYY - (sumXY * sumXY) / dayCount),
+  };
+}
+
+export function isSubstantial({ coefficient, dailyTScore }: CorrelationTest): boolean {
+  return Math.abs(coefficient) >= MIN_COEFFICIENT && dailyTScore >= MIN_DAILY_T_SCORE;
+}
+
+/** Applies the Bonferroni correction for testCount tests. */
+export function isSignificant({ zScore }: CorrelationTest, testCount: number): boolean {
+  // Mills' upper bound of the two-sided normal tail probability.
+  const pValue = (Math.sqrt(2 / Math.PI) * Math.exp(-(zScore * zScore) / 2)) / zScore;
+  return pValue * testCount <= FAMILY_ERROR_RATE;
+}
