@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { SheetState } from '../hooks/useSheet';
+import { useTheme } from '../hooks/useTheme';
+import { useStyles } from './styles/BottomSheet.styles';
+import { Typography } from './Typography';
+
+const BACKDROP_OPACITY = 0.55;
+
+interface BottomSheetProps {
+  sheet: SheetState;
+  title: string;
+  /** Default: true. When false, the backdrop and Android back do not close the sheet. */
+  isDismissible?: boolean;
+  /** Default: true. Pass false when children is a list, which scrolls and pads itself. */
+  isScrollable?: boolean;
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function BottomSheet({
+  sheet,
+  title,
+  isDismissible = true,
+  isScrollable = true,
+  footer,
+  children,
+}: BottomSheetProps) {
+  const styles = useStyles();
+  const { colors, animationDurationMs } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const isMotionReduced = useReducedMotion();
+
+  function dismissSheet() {
+    if (isDismissible) {
+      sheet.close();
+    }
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      useNativeDriver
+      isVisible={sheet.isOpen}
+      deviceWidth={width}
+      deviceHeight={height}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={animationDurationMs}
+      animationOutTiming={animationDurationMs}
+      backdropTransitionInTiming={animationDurationMs}
+      backdropTransitionOutTiming={animationDurationMs}
+      backdropColor={colors.backdrop}
+      backdropOpacity={BACKDROP_OPACITY}
+      onBackdropPress={dismissSheet}
+      onBackButtonPress={dismissSheet}
+      onModalHide={sheet.runPendingAction}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.container}
+      >
+        <View onAccessibilityEscape={dismissSheet} style={styles.sheet}>
+          <Typography role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+            {title}
+          </Typography>
+          {isScrollable ? (
+            <ScrollView
+              alwaysBounceVertical={false}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.content}>{footer}</View>}
+          <View style={{ height: insets.bottom }} />
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { Icon } from './Icon';
+import { useStyles } from './styles/HelperText.styles';
+import { Typography } from './Typography';
+
+const APPEARANCES = {
+  info: { icon: 'information-outline', color: 'textSecondary' },
+  success: { icon: 'check-circle', color: 'success' },
+  error: { icon: 'alert-circle-outline', color: 'error' },
+} as const;
+
+interface HelperTextProps {
+  text: string;
+  type?: keyof typeof APPEARANCES;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A hint, confirmation or validation error beside a control. */
+export function HelperText({ text, type = 'info', style }: HelperTextProps) {
+  const styles = useStyles();
+  const { size } = useTheme();
+  const { icon, color } = APPEARANCES[type];
+  const isError = type === 'error';
+
+  useEffect(() => {
+    if (isError) {
+      AccessibilityInfo.announceForAccessibility(text);
+    }
+  }, [isError, text]);
+
+  return (
+    <View style={[styles.row, style]}>
+      <View style={styles.icon}>
+        <Icon name={icon} color={color} size={size.iconSmall} />
+      </View>
+      <Typography
+        role={isError ? 'alert' : undefined}
+        variant="bodySmall"
+        color={color}
+        style={styles.text}
+      >
+        {text}
+      </Typography>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { View, type AccessibilityProps } from 'react-native';
+import type { IconName } from '../models/icons';
+import { Icon } from './Icon';
+import { useStyles } from './styles/ListRow.styles';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  /** Secondary text at the end of the row. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  hasChevron,
+  isDestructive,
+  disabled,
+  onPress,
+  ...accessibilityProps
+}: ListRowProps) {
+  const styles = useStyles();
+  const enabledColor = isDestructive ? 'error' : undefined;
+  const color = disabled ? 'textSecondary' : enabledColor;
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={color} />}
+      <View style={styles.body}>
+        <View style={styles.titles}>
+          <Typography weight="medium" color={color}>
+            {title}
+          </Typography>
+          {subtitle !== undefined && (
+            <Typography variant="caption" color="textSecondary">
+              {subtitle}
+            </Typography>
+          )}
+        </View>
+        {value !== undefined && (
+          <Typography color="textSecondary" style={styles.value}>
+            {value}
+          </Typography>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && !disabled && <Icon name="chevron-right" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={styles.row} {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      isDimmed={false}
+      style={styles.row}
+      disabled={disabled}
+      onPress={() => onPress()}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  );
+}

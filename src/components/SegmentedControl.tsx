@@ -1,0 +1,48 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { SelectProps } from './selectOption';
+import { useStyles } from './styles/SegmentedControl.styles';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface SegmentedControlProps<Value> extends SelectProps<Value> {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.accessibilityLabel ?? option.label}
+            aria-checked={isSelected}
+            disabled={option.disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.touchTarget}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Typography
+                variant="control"
+                color={isSelected ? 'primary' : 'textOnVariant'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Typography>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

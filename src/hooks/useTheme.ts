@@ -1,0 +1,20 @@
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+import { darkTheme, lightTheme, type Theme } from '../theme';
+
+export const ThemeContext = createContext(lightTheme);
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+/** Builds a style sheet for each theme and returns a hook that selects the active one. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  return function useStyles() {
+    return useTheme().isDark ? darkStyles : lightStyles;
+  };
+}

@@ -1,0 +1,46 @@
+export const metricList = {
+  new: 'New',
+  newTitle: 'New metric',
+  createHint: 'Choose your own name, unit and goal',
+  presetsHint: 'Start from a ready-made idea',
+  reorder: 'Reorder',
+  gestureHint: 'Touch and hold a card for options, or its + to log at once.',
+  search: 'Search metrics',
+  closeSearch: 'Close search',
+  category: 'Category',
+  empty: {
+    title: 'No metrics yet',
+    message:
+      'Track sleep, spending, tomatoes or anything else. It all stays on your phone until you back it up.',
+    restore: 'Restore a backup',
+  },
+  noMatch: {
+    title: 'No metrics found',
+    message: 'Nothing matches “{{query}}”. Check the spelling, or start tracking it.',
+  },
+  goalsMet_one: '{{metCount}} of 1 goal met today',
+  goalsMet_other: '{{metCount}} of {{count}} goals met today',
+  goalsToGo: '{{names}} to go',
+  allGoalsMet: 'All done',
+  noEntries: 'Tap + to log the first one',
+  justNow: 'Just now',
+  minutesAgo: '{{count}} min ago',
+  timerRunning: 'Timer running',
+  addEntry: 'Add entry to {{name}}',
+  quickLog: 'Log at once',
+  quickLogged: 'Logged {{value}} for {{name}}',
+  quickLoggedEvent: 'Logged {{name}}',
+  options: 'Options',
+  unsynced: {
+    title: 'Some changes aren’t backed up',
+    subtitle: 'They have waited over a week for a sync',
+  },
+  archived: {
+    title: 'Archived metrics',
+    restoreLabel: 'Restore {{name}}',
+    hint: 'Archived metrics keep their entries and charts, and stay in exports and backups.',
+    emptyTitle: 'Nothing archived',
+    emptyMessage:
+      'To take a break from a metric without losing its data, touch and hold its card and choose Archive.',
+  },
+};
