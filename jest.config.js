@@ -19,8 +19,12 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
   testTimeout: 60000,
+  clearMocks: true,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
 };

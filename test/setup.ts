@@ -1,3 +1,11 @@
+import '@shopify/flash-list/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
 afterEach(() => {
   setTimeZone('UTC');
+  jest.useRealTimers();
 });

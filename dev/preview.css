@@ -1,0 +1,75 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../assets/fonts/Inter-Regular.ttf');
+}
+
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../assets/fonts/Inter-Medium.ttf');
+}
+
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../assets/fonts/Inter-SemiBold.ttf');
+}
+
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../assets/fonts/Inter-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html {
+  height: 100%;
+  color-scheme: light dark;
+  background: light-dark(#dfe2ea, #03050a);
+}
+
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  height: 100%;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+.date-time-picker {
+  padding: 12px;
+  border: 1px solid light-dark(#e5e7eb, #283145);
+  border-radius: 8px;
+  background: none;
+  font: 22px Inter-Medium;
+}
+
+@media (min-width: 600px) {
+  html {
+    display: grid;
+    place-items: center;
+    overflow: auto;
+  }
+
+  body {
+    width: 390px;
+    height: min(844px, 100vh - 32px);
+    border-radius: 28px;
+    outline: 1px solid light-dark(#c9cedb, #283145);
+    /* Makes body the containing block of sheets, which have position: fixed. */
+    contain: paint;
+  }
+}

@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ElapsedTime } from '../../../components/ElapsedTime';
+import { Figure } from '../../../components/Figure';
+import { Typography } from '../../../components/Typography';
+import { useFormatter } from '../../../hooks/useFormatter';
+import type { Entry } from '../../../models/entry';
+import type { Metric } from '../../../models/metric';
+import { useStyles } from '../styles/CardValue.styles';
+import { useEntryAge } from '../viewmodel/useEntryAge';
+
+interface CardValueProps {
+  metric: Metric;
+  lastEntry?: Entry;
+  timerStart?: string;
+}
+
+export function CardValue({ metric, lastEntry, timerStart }: CardValueProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  if (timerStart) {
+    return (
+      <View style={styles.value}>
+        <ElapsedTime startTimestamp={timerStart} variant="heading" color="primary" />
+        <Typography variant="caption" color="textSecondary">
+          {t('metricList.timerRunning')}
+        </Typography>
+      </View>
+    );
+  }
+  if (!lastEntry) {
+    return (
+      <Typography variant="bodySmall" color="textSecondary" style={styles.hint}>
+        {t('metricList.noEntries')}
+      </Typography>
+    );
+  }
+  return <LastEntryValue metric={metric} entry={lastEntry} />;
+}
+
+function LastEntryValue({ metric, entry }: { metric: Metric; entry: Entry }) {
+  const styles = useStyles();
+  const { figure, unit, secondaryText } = useFormatter().formatEntryParts(entry, metric);
+  const age = useEntryAge(entry);
+  const isEvent = metric.kind === 'event';
+  const details = isEvent ? [secondaryText] : [secondaryText, age];
+  return (
+    <View style={styles.value}>
+      <Figure figure={isEvent ? age : figure} unit={unit} />
+      <Typography variant="caption" color="textSecondary">
+        {details.filter(Boolean).join(' · ')}
+      </Typography>
+    </View>
+  );
+}
