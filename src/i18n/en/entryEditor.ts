@@ -1,1 +1,3 @@
-export const entryEditor = {};
+export const entryEditor = {
+  deleted: 'Entry deleted',
+};
