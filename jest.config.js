@@ -18,7 +18,7 @@ module.exports = {
   roots: ['<rootDir>/__tests__'],
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
-  testTimeout: 60000,
+  testTimeout: 30000,
   clearMocks: true,
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

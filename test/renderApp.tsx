@@ -31,7 +31,11 @@ export async function startApp({
   if (records || settings) {
     await seedStorage(services.storage, records ?? {}, settings);
   }
-  jest.useFakeTimers({ now: new Date(now) });
+  // React's scheduler keeps references to these functions across tests.
+  jest.useFakeTimers({
+    now: new Date(now),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   render(<App services={services} backupService={server.backupService} />);
   await advanceTime(0);
   const store: AppStore = screen.UNSAFE_getByType(StoreProvider).props.store;
