@@ -1,6 +1,8 @@
 import { test } from '@playwright/test';
+import { buildEntry, buildMetric } from '../../test/builders';
 import { captureScreen } from '../support/captureScreen';
-import { openApp } from '../support/openApp';
+import { E2E_NOW, openApp } from '../support/openApp';
+import { openAppWithRecords } from '../support/seedApp';
 
 test('metric list without metrics', async ({ page }) => {
   await openApp(page);
@@ -20,4 +22,39 @@ test('metric menu', async ({ page }) => {
   await page.getByRole('button', { name: 'Delete' }).click();
   await page.getByRole('button', { name: 'Delete metric' }).waitFor();
   await captureScreen(page, 'metricList-delete');
+});
+
+test('metric list with long names and large numbers', async ({ page }) => {
+  const metric = buildMetric({
+    name: 'Household spending on groceries, restaurants and deliveries!',
+    unit: '€',
+    goalValue: 1000000,
+    goalDirection: 'atMost',
+    goalPeriod: 'month',
+  });
+  const entry = buildEntry({ metricId: metric.id, timestamp: E2E_NOW, value1: 1234567.89 });
+  await openAppWithRecords(page, {
+    metrics: [metric, buildMetric({ unit: 'ml', goalValue: 2000 })],
+    entries: [entry],
+  });
+  await captureScreen(page, 'metricList-extremes');
+});
+
+test('metric list actions', async ({ page }) => {
+  await openApp(page, '/?demo');
+  await page.getByRole('button', { name: 'Add entry to Water' }).click({ delay: 800 });
+  await captureScreen(page, 'metricList-quickLog');
+  await page.getByRole('button', { name: 'Search metrics' }).click();
+  await page.getByRole('searchbox').fill('Piano');
+  await captureScreen(page, 'metricList-noMatch');
+  await page.getByRole('button', { name: 'New metric' }).click();
+  await captureScreen(page, 'metricList-new');
+});
+
+test('metric reordering', async ({ page }) => {
+  await openApp(page, '/?demo');
+  await page.getByText('Water', { exact: true }).click({ delay: 800 });
+  await page.getByRole('button', { name: 'Reorder metrics' }).click();
+  await page.getByRole('button', { name: 'Move Water down' }).waitFor();
+  await captureScreen(page, 'metricList-reorder');
 });

@@ -19,7 +19,7 @@ export async function writeStoredValues(page: Page, values: [string, string][]):
   }, values);
 }
 
-export async function openAppWithRecords(
+export async function writeStoredRecords(
   page: Page,
   records: Partial<RecordSet>,
   settings?: Partial<Settings>,
@@ -27,5 +27,13 @@ export async function openAppWithRecords(
   const storage = new FakeStorage();
   await seedStorage(storage, records, settings);
   await writeStoredValues(page, [...storage.values]);
+}
+
+export async function openAppWithRecords(
+  page: Page,
+  records: Partial<RecordSet>,
+  settings?: Partial<Settings>,
+): Promise<void> {
+  await writeStoredRecords(page, records, settings);
   await openApp(page);
 }

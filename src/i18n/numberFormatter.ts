@@ -5,7 +5,8 @@ import { parseNumber } from '../utils/parseNumber';
 import { i18n } from './i18n';
 
 const DEFAULT_FRACTION_DIGITS = 2;
-const MAX_FRACTION_DIGITS = 20;
+/** Hides the rounding error of sums such as 0.1 + 0.2 - 0.3. */
+const MAX_FRACTION_DIGITS = 9;
 /** Values from this magnitude use exponent notation. */
 const EXPONENT_THRESHOLD = 1e18;
 

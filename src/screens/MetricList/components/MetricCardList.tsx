@@ -13,6 +13,7 @@ import { useStyles } from '../styles/MetricCardList.styles';
 import type { MetricListProps } from '../viewmodel/useMetricListViewModel';
 import { DailyGoalsCard } from './DailyGoalsCard';
 import { MetricCard } from './MetricCard';
+import { SyncOverdueNotice } from './SyncOverdueNotice';
 
 export function MetricCardList({ viewModel }: MetricListProps) {
   const styles = useStyles();
@@ -31,6 +32,7 @@ export function MetricCardList({ viewModel }: MetricListProps) {
 
   const header = (
     <View style={styles.header}>
+      {viewModel.isSyncOverdue && <SyncOverdueNotice onPress={viewModel.openAccount} />}
       <DailyGoalsCard />
       {categories.length > 1 && (
         <ChipSelector

@@ -10,6 +10,7 @@ import {
   selectActiveMetrics,
   selectArchivedMetrics,
 } from '../../../store/selectors/metricSelectors';
+import { selectIsSyncOverdue } from '../../../store/selectors/syncSelectors';
 import { reorderMetrics } from '../../../store/thunks/metricThunks';
 import { matchesSearch } from '../../../utils/searchText';
 
@@ -40,6 +41,7 @@ export function useMetricListViewModel() {
     metrics,
     visibleMetrics,
     hasArchivedMetrics,
+    isSyncOverdue: useAppSelector(selectIsSyncOverdue),
     categories,
     category,
     selectCategory,

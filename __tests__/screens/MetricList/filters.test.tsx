@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { buildMetric } from '../../../test/builders';
+import { renderApp } from '../../../test/renderApp';
+
+const records = {
+  metrics: [
+    buildMetric({ name: 'Water', category: 'Health' }),
+    buildMetric({ name: 'Café visits', category: 'Finance' }),
+  ],
+};
+
+async function searchMetrics(query) {
+  const { user } = await renderApp({ records });
+  await user.press(screen.getByRole('button', { name: 'Search metrics' }));
+  await user.paste(screen.getByRole('searchbox'), query);
+}
+
+describe('metric list filters', () => {
+  it('shows only the selected category', async () => {
+    const { user } = await renderApp({ records });
+
+    await user.press(screen.getByRole('radio', { name: 'Finance' }));
+
+    expect(screen.getByLabelText(/^Add entry/)).toHaveAccessibleName('Add entry to Café visits');
+  });
+
+  it('searches without regard to case and accents', async () => {
+    await searchMetrics('CAFE');
+
+    expect(screen.getByLabelText(/^Add entry/)).toHaveAccessibleName('Add entry to Café visits');
+  });
+
+  it('offers to create a metric when nothing matches', async () => {
+    await searchMetrics('Piano');
+
+    expect(screen.getByRole('button', { name: 'Create metric' })).toBeOnTheScreen();
+  });
+});
