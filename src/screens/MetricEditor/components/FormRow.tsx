@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Typography } from '../../../components/Typography';
+import { useStyles } from '../styles/FormRow.styles';
+
+interface FormRowProps {
+  /** Visible only: the control carries its own accessibility label. */
+  title: string;
+  children: ReactNode;
+}
+
+/** A ListGroup row whose control wraps below its title when the two do not fit on one line. */
+export function FormRow({ title, children }: FormRowProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Typography aria-hidden weight="medium" style={styles.title}>
+        {title}
+      </Typography>
+      <View style={styles.control}>{children}</View>
+    </View>
+  );
+}

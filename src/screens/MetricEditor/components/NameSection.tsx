@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { HelperText } from '../../../components/HelperText';
+import { Section } from '../../../components/Section';
+import { TextField } from '../../../components/TextField';
+import { MAX_NAME_LENGTH } from '../../../models/limits';
+import { countCodePoints } from '../../../utils/countCodePoints';
+import type { MetricFormProps } from '../viewmodel/useMetricForm';
+
+export function NameSection({ form }: MetricFormProps) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('metricEditor.name')}>
+      <TextField
+        isLabelHidden
+        ref={form.registerInput('name')}
+        label={t('metricEditor.name')}
+        placeholder={t('metricEditor.namePlaceholder')}
+        autoFocus={form.draft.name === ''}
+        returnKeyType="done"
+        suffix={`${countCodePoints(form.fields.name)}/${MAX_NAME_LENGTH}`}
+        error={form.errors.name}
+        value={form.draft.name}
+        onChangeText={name => form.updateDraft({ name })}
+      />
+      {form.hasDuplicateName && <HelperText text={t('metricEditor.duplicateName')} />}
+    </Section>
+  );
+}
