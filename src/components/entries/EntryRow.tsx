@@ -1,0 +1,64 @@
+import compact from 'lodash/compact';
+import { View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinValueParts } from '../../i18n/valueFormatter';
+import type { Entry } from '../../models/entry';
+import type { Metric } from '../../models/metric';
+import { Icon } from '../Icon';
+import { MetricBadge } from '../MetricBadge';
+import { Touchable, type TouchableProps } from '../Touchable';
+import { Typography } from '../Typography';
+import { useStyles } from './styles/EntryRow.styles';
+
+interface EntryRowProps extends Omit<TouchableProps, 'children'> {
+  entry: Entry;
+  metric: Metric;
+  /** Leads with the metric's badge and name instead of the time. */
+  showsMetric?: boolean;
+}
+
+export function EntryRow({ entry, metric, showsMetric, ...touchableProps }: EntryRowProps) {
+  const styles = useStyles();
+  const { formatEntryParts, formatTime } = useFormatter();
+  const parts = formatEntryParts(entry, metric);
+  const value = joinValueParts(parts);
+  const time = compact([entry.timestamp, entry.endTimestamp]).map(formatTime).join('–');
+  const title = showsMetric ? metric.name : time;
+  const details = compact([showsMetric && time, parts.secondaryText]).join(' · ');
+  return (
+    <Touchable
+      aria-label={compact([title, value, details, entry.note]).join(', ')}
+      isDimmed={false}
+      style={styles.row}
+      {...touchableProps}
+    >
+      {showsMetric && <MetricBadge metric={metric} />}
+      <View style={styles.body}>
+        <View style={styles.summary}>
+          <View style={styles.titles}>
+            <Typography weight="medium" numberOfLines={2}>
+              {title}
+            </Typography>
+            {details !== '' && (
+              <Typography variant="caption" color="textSecondary">
+                {details}
+              </Typography>
+            )}
+          </View>
+          {metric.kind === 'event' ? (
+            <Icon name="check" color="text" />
+          ) : (
+            <Typography weight="bold" style={styles.value}>
+              {value}
+            </Typography>
+          )}
+        </View>
+        {entry.note !== undefined && (
+          <Typography variant="bodySmall" color="textOnVariant" numberOfLines={4}>
+            {entry.note}
+          </Typography>
+        )}
+      </View>
+    </Touchable>
+  );
+}

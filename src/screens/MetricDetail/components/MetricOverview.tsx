@@ -1,0 +1,30 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DayIndex } from '../../../analytics/day';
+import type { MetricHistory } from '../../../analytics/history';
+import { HelperText } from '../../../components/HelperText';
+import { useStyles } from '../styles/MetricOverview.styles';
+import { StatisticsCard } from './StatisticsCard';
+import { SummaryCard } from './SummaryCard';
+
+interface MetricOverviewProps {
+  history: MetricHistory;
+  onOpenDay(day: DayIndex): void;
+}
+
+/** Everything above the timeline. It is memoized so that loading older entries skips the charts. */
+export const MetricOverview = memo(function MetricOverviewContent({
+  history,
+}: MetricOverviewProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { metric, entries } = history;
+  return (
+    <View style={styles.container}>
+      {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
+      <SummaryCard history={history} />
+      {entries.length > 0 && <StatisticsCard history={history} />}
+    </View>
+  );
+});

@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import type { MetricHistory } from '../../../analytics/history';
+import { Card } from '../../../components/Card';
+import { RangeSelector } from '../../../components/RangeSelector';
+import { Section } from '../../../components/Section';
+import { Typography } from '../../../components/Typography';
+import { formatValue2Name } from '../../../i18n/valueFormatter';
+import { useStyles } from '../styles/StatisticsCard.styles';
+import { useStatisticsViewModel } from '../viewmodel/useStatisticsViewModel';
+import { StatisticGrid } from './StatisticGrid';
+import { StatisticSheet } from './StatisticSheet';
+
+export function StatisticsCard({ history }: { history: MetricHistory }) {
+  const styles = useStyles();
+  const viewModel = useStatisticsViewModel(history);
+  const { mainItems, value2Items, explanationSheet } = viewModel;
+  return (
+    <Card style={styles.card}>
+      <View>
+        <RangeSelector range={viewModel.range} onChange={viewModel.setRange} />
+        <View style={styles.captions}>
+          <Typography variant="caption" color="textSecondary">
+            {viewModel.daySpanText}
+          </Typography>
+          <Typography variant="caption" color="textSecondary">
+            {viewModel.entryCountText}
+          </Typography>
+        </View>
+      </View>
+      <StatisticGrid items={mainItems} onSelect={explanationSheet.open} />
+      {value2Items && (
+        <>
+          <Divider bold />
+          <Section title={formatValue2Name(history.metric)}>
+            <StatisticGrid items={value2Items} onSelect={explanationSheet.open} />
+          </Section>
+        </>
+      )}
+      <StatisticSheet sheet={explanationSheet} />
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Streaks } from '../../../analytics/streaks';
+import type { Formatter } from '../../../i18n/formatter';
+import { i18n } from '../../../i18n/i18n';
+import { getGoal, type Metric } from '../../../models/metric';
+import type { StatisticItem } from './statisticItems';
+
+const STREAK_NAMES = ['current', 'longest', 'shortest'] as const;
+
+export function listStreakItems(
+  metric: Metric,
+  streaks: Streaks,
+  { formatNumber }: Formatter,
+): StatisticItem[] {
+  const { period } = streaks;
+  const explanationValues = {
+    periods: i18n.t(`metricDetail.streak.unit.${period}_other`),
+    condition: i18n.t(`metricDetail.streak.${getGoal(metric) ? 'goal' : 'entry'}Condition`),
+  };
+  const formatLength = (count: number) => ({
+    figure: formatNumber(count),
+    unit: i18n.t(`metricDetail.streak.unit.${period}`, { count }),
+  });
+
+  return STREAK_NAMES.map(name => {
+    const periodCount = streaks[`${name}Streak`];
+    return {
+      label: i18n.t(`metricDetail.streak.${name}.label`),
+      value: periodCount === undefined ? undefined : formatLength(periodCount),
+      explanation: i18n.t(`metricDetail.streak.${name}.explanation`, explanationValues),
+      isActiveStreak: name === 'current' && streaks.currentStreak > 0,
+    };
+  });
+}

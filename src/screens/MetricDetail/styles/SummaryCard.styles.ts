@@ -1,0 +1,7 @@
+import { createStyles } from '../../../hooks/useTheme';
+
+export const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.md, paddingBottom: spacing.md },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+}));
