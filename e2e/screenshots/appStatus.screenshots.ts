@@ -31,7 +31,7 @@ test('failed write', async ({ page }) => {
       throw new DOMException('simulated storage failure', 'QuotaExceededError');
     };
   });
-  await page.getByRole('button', { name: 'Add entry to Water' }).click({ delay: 800 });
+  await page.getByRole('button', { name: 'Add entry to Water', exact: true }).click({ delay: 800 });
   await page.getByText(/aren’t saved yet/).waitFor();
   await captureScreen(page, 'appStatus-writeFailed');
 });

@@ -42,7 +42,7 @@ test('metric list with long names and large numbers', async ({ page }) => {
 
 test('metric list actions', async ({ page }) => {
   await openApp(page, '/?demo');
-  await page.getByRole('button', { name: 'Add entry to Water' }).click({ delay: 800 });
+  await page.getByRole('button', { name: 'Add entry to Water', exact: true }).click({ delay: 800 });
   await captureScreen(page, 'metricList-quickLog');
   await page.getByRole('button', { name: 'Search metrics' }).click();
   await page.getByRole('searchbox').fill('Piano');
