@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { ValueParts } from '../../i18n/valueFormatter';
+import { Card } from '../Card';
+import { Figure } from '../Figure';
+import { IconButton } from '../IconButton';
+import { Typography } from '../Typography';
+import { useStyles } from './styles/ChartCard.styles';
+import type { Readout } from './text/chartContext';
+
+/** The props that do not depend on the chart's data. */
+export interface CardAppearance {
+  title: string;
+  /** An IconButton at the top right. */
+  action?: ReactNode;
+  /** Limits the title and the headline to one line each. */
+  isCompact?: boolean;
+  /** Shows only the title and the headline. */
+  isCollapsed?: boolean;
+  minBodyHeight?: number;
+}
+
+interface ChartCardProps extends CardAppearance {
+  /** Default: a dash. */
+  headline?: ValueParts;
+  readout?: Readout;
+  onClearReadout?(): void;
+  children: ReactNode;
+}
+
+export function ChartCard({
+  title,
+  action,
+  isCompact,
+  isCollapsed,
+  minBodyHeight,
+  headline,
+  readout,
+  onClearReadout,
+  children,
+}: ChartCardProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const numberOfLines = isCompact ? 1 : undefined;
+  return (
+    <Card style={styles.card}>
+      <View>
+        {/* Stays in the layout under the readout, so the plot never moves under a finger. */}
+        <View aria-hidden={readout !== undefined} style={readout && styles.hidden}>
+          <Typography
+            role="heading"
+            variant="label"
+            color="textSecondary"
+            numberOfLines={numberOfLines}
+            style={styles.title}
+          >
+            {title}
+          </Typography>
+          <Figure
+            {...(headline ?? { figure: t('common.noValue') })}
+            numberOfLines={numberOfLines}
+          />
+        </View>
+        {readout && (
+          <View style={styles.readout}>
+            <Typography
+              variant="label"
+              color="primary"
+              numberOfLines={1}
+              style={styles.readoutTitle}
+            >
+              {readout.title}
+            </Typography>
+            <Figure {...readout.headline} numberOfLines={1} adjustsFontSizeToFit />
+          </View>
+        )}
+      </View>
+      <View style={styles.actions}>
+        {readout && onClearReadout && (
+          <IconButton
+            icon="close-circle-outline"
+            color="textSecondary"
+            label={t('charts.readout.clear')}
+            onPress={() => onClearReadout()}
+          />
+        )}
+        {action}
+      </View>
+      {!isCollapsed && <View style={[styles.body, { minHeight: minBodyHeight }]}>{children}</View>}
+    </Card>
+  );
+}

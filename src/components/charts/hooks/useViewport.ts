@@ -1,0 +1,37 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
+import type { Viewport } from '../../../analytics/charts/layout/viewport';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useTheme } from '../../../hooks/useTheme';
+import { maxFontScales, textVariants } from '../../../theme';
+import { createAxisFormatter } from '../text/axisFormatter';
+
+export const DEFAULT_PLOT_HEIGHT = 172;
+
+/**
+ * Measures the view that receives onLayout. Until then, the width is that of a full-width card's
+ * content plus margin on both sides, so a plot is normally laid out once.
+ */
+export function useViewport(height = DEFAULT_PLOT_HEIGHT, margin = 0) {
+  const { spacing, borderWidth } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const formatter = useFormatter();
+  const [measuredWidth, setMeasuredWidth] = useState<number>();
+
+  const cardInset = 2 * spacing.lg + borderWidth;
+  const width = measuredWidth ?? Math.floor(windowWidth - 2 * (cardInset - margin));
+  const fontSize = textVariants.caption.fontSize * Math.min(fontScale, maxFontScales.controlSmall);
+  const viewport = useMemo<Viewport>(
+    () => ({ width, height, fontSize, formatter: createAxisFormatter(formatter) }),
+    [width, height, fontSize, formatter],
+  );
+
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that is covered by another can report a width of 0.
+    if (layout.width > 0) {
+      setMeasuredWidth(Math.floor(layout.width));
+    }
+  }
+
+  return { viewport, onLayout };
+}

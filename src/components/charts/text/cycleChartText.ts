@@ -1,0 +1,81 @@
+import { isFrequencyType } from '../../../analytics/charts/availability';
+import type { CycleChartData } from '../../../analytics/charts/cycleChart';
+import { countDays } from '../../../analytics/day';
+import type { SeriesPoint } from '../../../analytics/seriesGrouping';
+import { i18n } from '../../../i18n/i18n';
+import { formatValue2Name } from '../../../i18n/valueFormatter';
+import type { ChartContext, ChartText, Readout } from './chartContext';
+import { formatMeasure } from './chartTitle';
+import { formatPointLabel, formatPointValue } from './pointText';
+import { appendCaption, formatQuantity } from './quantityText';
+import { findPeak, formatSummary } from './summaryText';
+
+/** Returns the names of the series above and below the axis; none without the negative view. */
+export function listMirroredLabels(
+  { metric, options, formatter }: ChartContext,
+  { series, mirroredSeries }: CycleChartData,
+): string[] {
+  const rangeText = formatter.formatRange(options.range);
+  const length = formatter.formatPeriodCount(countDays(series.range), 'day');
+  const isRecentRange = typeof options.range === 'string' && options.range !== 'all';
+  const rangeLabel = isRecentRange
+    ? i18n.t('charts.legend.currentRange', { range: length })
+    : rangeText;
+  switch (mirroredSeries?.source) {
+    case 'otherMeasurement': {
+      const names = [metric.name, formatValue2Name(metric)];
+      return options.valueField === 1 ? names : names.reverse();
+    }
+    case 'precedingRange':
+      return [rangeLabel, i18n.t('charts.legend.precedingRange', { range: length })];
+    case 'plottedValues':
+      return [rangeLabel, i18n.t('charts.legend.mirrored')];
+    default:
+      return [];
+  }
+}
+
+function formatMirroredValue(
+  { formatter }: ChartContext,
+  { mirroredSeries, plot }: CycleChartData,
+  { key }: SeriesPoint,
+): string | undefined {
+  const point = mirroredSeries?.points.find(candidate => candidate.key === key);
+  if (!mirroredSeries || !point || mirroredSeries.source === 'plottedValues') {
+    return undefined;
+  }
+  const amount = formatQuantity(formatter, point.value, mirroredSeries.quantity ?? plot.scales[0]);
+  return i18n.t(`charts.readout.${mirroredSeries.source}`, { amount });
+}
+
+export function buildCycleChartText(
+  context: ChartContext,
+  data: CycleChartData,
+): ChartText<SeriesPoint> {
+  const { type, grouping } = context.options;
+  const { points } = data.plot.layers[0];
+
+  /** selectedPoint can belong to the mirrored series, in a group that has no plotted average. */
+  function formatReadout(selectedPoint: SeriesPoint): Readout {
+    const point = points.find(({ key }) => key === selectedPoint.key);
+    const value = point
+      ? formatPointValue(context, point, data.plot.scales[0])
+      : { figure: i18n.t('common.noValue') };
+    return {
+      title: formatPointLabel(context, selectedPoint, grouping),
+      headline: appendCaption(value, formatMirroredValue(context, data, selectedPoint)),
+    };
+  }
+
+  const peak = findPeak(
+    points,
+    isFrequencyType(type)
+      ? i18n.t('charts.headline.mostEntries')
+      : i18n.t('charts.headline.highest', { measure: formatMeasure(context) }),
+  );
+  return {
+    headline: { figure: formatPointLabel(context, peak.item, grouping), unit: peak.caption },
+    summary: formatSummary(context, points, formatReadout),
+    formatReadout,
+  };
+}
