@@ -91,7 +91,7 @@ export interface ScheduledNotification {
 
 export interface NotificationService {
   hasPermission(): Promise<boolean>;
-  /** Resolves to whether notifications are permitted afterwards. */
+  /** Prompts at most once per launch. Resolves to whether notifications are then permitted. */
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
   /** Makes the pending notifications equal to the list. */

@@ -1,12 +1,12 @@
-import { Linking, Platform } from 'react-native';
+import { AppRegistry, Linking, Platform } from 'react-native';
 import notifee, { AuthorizationStatus, EventType, TriggerType } from 'react-native-notify-kit';
 import { createNotificationService } from '../../../src/device/native/notifications';
 
 jest.mock('react-native-notify-kit', () => require('react-native-notify-kit/jest-mock'));
 
 const NOW = Date.parse('2026-06-30T18:00:00Z');
-const WATER = { id: 'a', metricId: 'water', fireAt: NOW + 1000, title: 'Water', body: 'Log it' };
-const MOOD = { id: 'b', metricId: 'mood', fireAt: NOW + 2000, title: 'Mood', body: 'Log it' };
+const WATER = { id: 'a', metricId: 'water', fireAt: NOW + 60000, title: 'Water', body: 'Log it' };
+const MOOD = { id: 'b', metricId: 'mood', fireAt: NOW + 120000, title: 'Mood', body: 'Log it' };
 const PRESSED_NOTIFICATION = { id: 'a', data: { metricId: 'water' } };
 
 let pendingById;
@@ -31,12 +31,14 @@ beforeEach(() => {
   jest.clearAllMocks();
   jest.useFakeTimers({ now: NOW });
   jest.replaceProperty(Platform, 'OS', 'ios');
+  jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
   pendingById = new Map();
+  notifee.getTriggerNotificationIds.mockImplementation(async () => [...pendingById.keys()]);
   notifee.getTriggerNotifications.mockImplementation(async () => [...pendingById.values()]);
   notifee.createTriggerNotification.mockImplementation(async (notification, trigger) => {
     pendingById.set(notification.id, { notification, trigger });
   });
-  notifee.cancelTriggerNotifications.mockImplementation(async ids => {
+  notifee.cancelTriggerNotifications.mockImplementation(async (ids = [...pendingById.keys()]) => {
     ids.forEach(id => pendingById.delete(id));
   });
   notifee.getInitialNotification.mockResolvedValue(null);
@@ -58,10 +60,19 @@ describe('permission', () => {
 
   it('is refused while the Android channel is blocked', async () => {
     const authorizationStatus = AuthorizationStatus.AUTHORIZED;
-    notifee.requestPermission.mockResolvedValue({ authorizationStatus });
+    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
     notifee.isChannelBlocked.mockResolvedValue(true);
 
     expect(await createNotificationService().requestPermission()).toBe(false);
+  });
+
+  it('prompts once per launch', async () => {
+    const service = createNotificationService();
+    await service.requestPermission();
+
+    await service.requestPermission();
+
+    expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
   });
 
   it('opens the notification settings on Android', async () => {
@@ -107,6 +118,14 @@ describe('replaceSchedule', () => {
     expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(1);
   });
 
+  it('recreates a notification of an earlier launch', async () => {
+    await createNotificationService().replaceSchedule([WATER]);
+
+    await createNotificationService().replaceSchedule([WATER]);
+
+    expect(notifee.createTriggerNotification).toHaveBeenCalledTimes(2);
+  });
+
   it('replaces a notification whose title changed', async () => {
     const service = createNotificationService();
     await service.replaceSchedule([WATER]);
@@ -132,7 +151,7 @@ describe('replaceSchedule', () => {
 
   it('applies a call that follows a failed one', async () => {
     const service = createNotificationService();
-    notifee.getTriggerNotifications.mockRejectedValueOnce(new Error('database is locked'));
+    notifee.getTriggerNotificationIds.mockRejectedValueOnce(new Error('database is locked'));
 
     await Promise.allSettled([service.replaceSchedule([WATER]), service.replaceSchedule([MOOD])]);
 
@@ -148,6 +167,27 @@ describe('replaceSchedule', () => {
     await createNotificationService().replaceSchedule([{ ...WATER, title: 'Sugar <b> & salt' }]);
 
     expect(listPendingTitles()).toEqual([expectedTitle]);
+  });
+});
+
+describe('the time zone task', () => {
+  async function scheduleAndChangeTimeZone(timeZone) {
+    await createNotificationService().replaceSchedule([WATER]);
+    const [, createTask] = AppRegistry.registerHeadlessTask.mock.lastCall;
+    setTimeZone(timeZone);
+    await createTask()();
+  }
+
+  it('keeps the local time of a pending notification', async () => {
+    await scheduleAndChangeTimeZone('America/New_York');
+
+    expect(pendingById.get('a').trigger.timestamp).toBe(Date.parse('2026-06-30T18:01:00-04:00'));
+  });
+
+  it('cancels a notification whose local time has passed', async () => {
+    await scheduleAndChangeTimeZone('Europe/Berlin');
+
+    expect(listPendingTitles()).toEqual([]);
   });
 });
 

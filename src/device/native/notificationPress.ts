@@ -11,16 +11,25 @@ export function createPressSubscriber(): NotificationService['subscribeToPress']
 
   function reportPress({ id, data }: Notification) {
     const metricId = data?.metricId;
-    // A press that precedes the first listener is reported later, as the initial notification.
-    if (typeof metricId === 'string' && listeners.size > 0 && !reportedIds.has(id)) {
+    if (typeof metricId === 'string' && !reportedIds.has(id)) {
       reportedIds.add(id);
       listeners.forEach(listener => listener(metricId));
     }
   }
 
+  async function reportInitialNotification() {
+    const initial = await notifee.getInitialNotification();
+    if (initial) {
+      reportPress(initial.notification);
+    }
+  }
+
   async function handleEvent({ type, detail }: Event) {
-    if (type === EventType.PRESS && detail.notification) {
+    // A press that precedes the first listener is reported later, as the initial notification.
+    if (type === EventType.PRESS && detail.notification && listeners.size > 0) {
       reportPress(detail.notification);
+      // Reading clears the library's copy, which a restarted JavaScript runtime would report.
+      await reportInitialNotification();
     }
   }
 
@@ -29,7 +38,7 @@ export function createPressSubscriber(): NotificationService['subscribeToPress']
 
   return listener => {
     listeners.add(listener);
-    notifee.getInitialNotification().then(initial => initial && reportPress(initial.notification));
+    reportInitialNotification();
     return () => listeners.delete(listener);
   };
 }

@@ -1,72 +1,90 @@
+import escape from 'lodash/escape';
+import isEqual from 'lodash/isEqual';
+import moment from 'moment';
+import { Platform } from 'react-native';
 import notifee, {
   AndroidCategory,
   AndroidImportance,
   TriggerType,
-  type TriggerNotification,
+  type Notification,
 } from 'react-native-notify-kit';
-import { METRIC_COLOURS } from '../../models/metric';
+import { i18n } from '../../i18n/i18n';
+import { lightTheme } from '../../theme';
 import type { ScheduledNotification } from '../DeviceServices';
 
 export const CHANNEL_ID = 'reminders';
 
-function isSameNotification(pending: TriggerNotification, expected: ScheduledNotification) {
-  const { notification, trigger } = pending;
-  return (
-    notification.id === expected.id &&
-    notification.title === expected.title &&
-    notification.body === expected.body &&
-    trigger.type === TriggerType.TIMESTAMP &&
-    trigger.timestamp === expected.fireAt
-  );
+/** On Android the library parses title and body as HTML. */
+function escapeText(text: string): string {
+  return Platform.OS === 'android' ? escape(text) : text;
 }
 
-function scheduleNotification({ id, metricId, fireAt, title, body }: ScheduledNotification) {
-  return notifee.createTriggerNotification(
-    {
-      id,
-      title,
-      body,
-      data: { metricId },
-      android: {
-        channelId: CHANNEL_ID,
-        category: AndroidCategory.REMINDER,
-        smallIcon: 'ic_notification',
-        color: METRIC_COLOURS.indigo,
-        showTimestamp: true,
-      },
-      ios: { sound: 'default', threadId: metricId },
+function buildNotification(scheduled: ScheduledNotification): Notification {
+  const { id, metricId, fireAt, title, body } = scheduled;
+  return {
+    id,
+    title: escapeText(title),
+    body: escapeText(body),
+    data: { metricId, localTime: moment(fireAt).format(moment.HTML5_FMT.DATETIME_LOCAL) },
+    android: {
+      channelId: CHANNEL_ID,
+      category: AndroidCategory.REMINDER,
+      smallIcon: 'ic_notification',
+      color: lightTheme.colors.accent,
+      showTimestamp: true,
     },
-    // The alarm is exact up to Android 11. From Android 12 it is inexact, since the app does not
-    // hold SCHEDULE_EXACT_ALARM.
-    { type: TriggerType.TIMESTAMP, timestamp: fireAt },
-  );
+    ios: { sound: 'default', threadId: metricId },
+  };
 }
 
-/** Cancels and creates only the notifications that differ. Calls must not overlap. */
-export async function applySchedule(schedule: ScheduledNotification[]): Promise<void> {
-  const pendingList = await notifee.getTriggerNotifications();
-  const obsoleteIds = pendingList
-    .filter(pending => !schedule.some(expected => isSameNotification(pending, expected)))
-    .flatMap(pending => pending.notification.id ?? []);
-  const additions = schedule.filter(
-    expected => !pendingList.some(pending => isSameNotification(pending, expected)),
-  );
+/** The alarm is inexact from Android 12, because the app does not hold SCHEDULE_EXACT_ALARM. */
+async function createTrigger(notification: Notification, timestamp: number): Promise<void> {
+  // The library throws for a timestamp that has passed.
+  if (timestamp > Date.now()) {
+    await notifee.createTriggerNotification(notification, {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+    });
+  }
+}
 
+/**
+ * Makes the pending notifications equal to schedule, and leaves in place those that are also in
+ * previousSchedule. A notification of an earlier launch is created again, because a force stop on
+ * Android clears the alarms while the library still lists them.
+ */
+export async function applySchedule(
+  schedule: ScheduledNotification[],
+  previousSchedule: ScheduledNotification[],
+): Promise<void> {
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  const obsoleteIds = pendingIds.filter(id => !schedule.some(scheduled => scheduled.id === id));
   if (obsoleteIds.length > 0) {
     await notifee.cancelTriggerNotifications(obsoleteIds);
   }
+
+  const isPending = (scheduled: ScheduledNotification) =>
+    pendingIds.includes(scheduled.id) &&
+    previousSchedule.some(previous => isEqual(previous, scheduled));
+  const additions = schedule.filter(scheduled => !isPending(scheduled));
   if (additions.length > 0) {
     await notifee.createChannel({
       id: CHANNEL_ID,
-      name: 'Reminders',
+      name: i18n.t('reminders.title'),
       importance: AndroidImportance.HIGH,
       sound: 'default',
     });
   }
-  for (const notification of additions) {
-    // The library throws for a time that has passed during the preceding calls.
-    if (notification.fireAt > Date.now()) {
-      await scheduleNotification(notification);
-    }
+  for (const scheduled of additions) {
+    await createTrigger(buildNotification(scheduled), scheduled.fireAt);
+  }
+}
+
+/** Moves each pending notification to its local time in the current time zone. */
+export async function restoreLocalTimes(): Promise<void> {
+  const pendingNotifications = await notifee.getTriggerNotifications();
+  await notifee.cancelTriggerNotifications();
+  for (const { notification } of pendingNotifications) {
+    await createTrigger(notification, moment(String(notification.data?.localTime)).valueOf());
   }
 }

@@ -1,1 +1,42 @@
-export const reminders = {};
+export const reminders = {
+  title: 'Reminders',
+  add: 'Add reminder',
+  limit: 'A metric can have up to {{maximum}} reminders',
+  newTitle: 'New reminder',
+  editTitle: 'Edit reminder',
+  save: 'Set reminder',
+  remove: 'Remove reminder',
+  time: 'Time',
+  changeTime: 'Change',
+  changeTimeLabel: 'Change time, {{time}}',
+  repeat: 'Repeat',
+  everyDay: 'Every day',
+  afterLastEntry_one: '{{count}} day after the last entry',
+  afterLastEntry_other: '{{count}} days after the last entry',
+  weekdays: {
+    label: 'On set days',
+    hint: 'Skipped once you’ve met your goal, or if you logged in the hour before.',
+    error: 'Choose at least one day',
+  },
+  interval: {
+    label: 'After last entry',
+    field: 'Days after the last entry',
+    hint: 'Repeats daily from then on. Each new entry restarts the count.',
+    error: 'Enter a whole number of days, 1–{{maximum}}',
+  },
+  permission: {
+    title: 'Notifications are off',
+    message:
+      'Reminders won’t appear until you allow notifications for Tallyline in your phone’s settings.',
+    openSettings: 'Open settings',
+  },
+  notification: {
+    number: 'Time to add an entry.',
+    duration: 'How long was it? Tap to log it.',
+    boolean: 'Yes or no? Tap to log it.',
+    rating: 'How would you rate it? Tap to log it.',
+    event: 'Did it happen? Tap to log it.',
+    lastEntry_one: 'Your last entry was yesterday.',
+    lastEntry_other: 'Your last entry was {{count}} days ago.',
+  },
+};
