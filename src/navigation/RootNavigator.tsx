@@ -14,6 +14,7 @@ import { PresetGalleryScreen } from '../screens/PresetGallery/PresetGalleryScree
 import { SavedWorkbooksScreen } from '../screens/SavedWorkbooks/SavedWorkbooksScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { createNavigationTheme } from './navigationTheme';
+import { ReminderObserver } from './ReminderObserver';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -44,6 +45,7 @@ export function RootNavigator() {
           <Stack.Screen name="SignIn" component={SignInScreen} />
         </Stack.Group>
       </Stack.Navigator>
+      <ReminderObserver />
     </NavigationContainer>
   );
 }

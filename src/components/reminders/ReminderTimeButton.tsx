@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { parseDateKey } from '../../analytics/day';
+import { getClockTime, getTimeOnDate, parseClockTime } from '../../analytics/reminders/clockTime';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useSheet } from '../../hooks/useSheet';
+import { DateTimePickerSheet, type DateTimeRequest } from '../DateTimePickerSheet';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { Typography } from '../Typography';
+import { useStyles } from './styles/ReminderTimeButton.styles';
+
+/** A date without a daylight saving transition, so that every time of day exists on it. */
+const PICKER_DATE = parseDateKey('2026-01-01');
+
+interface ReminderTimeButtonProps {
+  /** HH:mm. */
+  time: string;
+  onChange(time: string): void;
+}
+
+export function ReminderTimeButton({ time, onChange }: ReminderTimeButtonProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const pickerSheet = useSheet<DateTimeRequest>();
+  const timeText = useFormatter().formatClockTime(...parseClockTime(time));
+
+  function openPicker() {
+    pickerSheet.open({
+      mode: 'time',
+      title: t('reminders.time'),
+      value: new Date(getTimeOnDate(PICKER_DATE, time)),
+      onConfirm: date => onChange(getClockTime(date)),
+    });
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={t('reminders.changeTimeLabel', { time: timeText })}
+        onPress={openPicker}
+        style={styles.button}
+      >
+        <Icon name="clock-outline" />
+        <Typography variant="title" style={styles.time}>
+          {timeText}
+        </Typography>
+        <Typography variant="control" weight="semibold" color="primary">
+          {t('reminders.changeTime')}
+        </Typography>
+      </Touchable>
+      <DateTimePickerSheet sheet={pickerSheet} />
+    </>
+  );
+}
