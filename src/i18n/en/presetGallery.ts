@@ -1,1 +1,27 @@
-export const presetGallery = {};
+export const presetGallery = {
+  title: 'Presets',
+  search: 'Search presets',
+  category: 'Category',
+  added: 'Added',
+  description: {
+    kind: {
+      number: 'Number',
+      duration: 'Duration',
+      boolean: 'Yes or no',
+      rating: 'Rating 1–5',
+      event: 'Event',
+    },
+    withUnit: '{{kind}} · {{unit}}',
+    withValue2: '{{kind}} and {{value2Name}}',
+    twoNumbers: 'Two values · {{units}}',
+    dailyHabit: 'Yes or no · every day',
+    habitToQuit: 'Habit to quit',
+  },
+  noResults: {
+    title: 'No presets found',
+    message: 'You can still track it with a metric of your own.',
+    categoryMessage: 'Nothing matches here, but another category has what you typed.',
+    create: 'Create “{{name}}”',
+    searchAll: 'Search all categories',
+  },
+};
