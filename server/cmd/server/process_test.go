@@ -50,6 +50,7 @@ func buildCommand(t testing.TB, databaseURL string) (*exec.Cmd, *x509.Certificat
 		"LISTEN_ADDRESS=127.0.0.1:0",
 		"JWT_SECRET="+base64.StdEncoding.EncodeToString(apitest.GenerateKey()),
 		"ENCRYPTION_KEYS="+base64.StdEncoding.EncodeToString(apitest.GenerateKey()),
+		"BCRYPT_COST=10",
 		"WORKBOOK_DIRECTORY="+t.TempDir(),
 		"TLS_CERTIFICATE_FILE="+certificatePath,
 		"TLS_KEY_FILE="+keyPath,

@@ -75,8 +75,8 @@ func NewService(options Options) (*Service, error) {
 	}, nil
 }
 
-// Register creates a user with an empty backup and signs in.
-func (s *Service) Register(ctx context.Context, email, password string) (Session, error) {
+// RegisterUser creates a user with an empty backup and signs in.
+func (s *Service) RegisterUser(ctx context.Context, email, password string) (Session, error) {
 	passwordHash, err := hashPassword(password, s.bcryptCost)
 	if err != nil {
 		return Session{}, err
@@ -101,8 +101,8 @@ func (s *Service) Register(ctx context.Context, email, password string) (Session
 	return session, err
 }
 
-// Login checks the credentials and issues a token.
-func (s *Service) Login(ctx context.Context, email, password string) (Session, error) {
+// LoginUser checks the credentials and issues a token.
+func (s *Service) LoginUser(ctx context.Context, email, password string) (Session, error) {
 	user, err := s.findUserByEmail(ctx, email)
 	if errors.Is(err, database.ErrUserNotFound) {
 		verifyPassword(s.dummyPasswordHash, password)
@@ -127,8 +127,8 @@ func (s *Service) Login(ctx context.Context, email, password string) (Session, e
 	return session, err
 }
 
-// Delete removes the user and, by cascade, every row of the user. It leaves the workbook files.
-func (s *Service) Delete(ctx context.Context, userID uuid.UUID, password string) error {
+// DeleteUser removes the user and, by cascade, every row of the user. It leaves the workbook files.
+func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID, password string) error {
 	return database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
 		if !verifyPassword(tx.User.PasswordHash, password) {
 			return ErrWrongPassword

@@ -24,8 +24,8 @@ type Identity struct {
 	TokenID uuid.UUID
 }
 
-// Authenticate checks the signature, the expiry and the server-side record of signedToken.
-func (s *Service) Authenticate(ctx context.Context, signedToken string) (Identity, error) {
+// VerifyToken checks the signature, the expiry and the server-side record of signedToken.
+func (s *Service) VerifyToken(ctx context.Context, signedToken string) (Identity, error) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(signedToken, &claims,
 		func(*jwt.Token) (any, error) { return s.jwtSecret, nil },
@@ -51,8 +51,8 @@ func (s *Service) Authenticate(ctx context.Context, signedToken string) (Identit
 	return Identity{UserID: token.UserID, TokenID: token.ID}, nil
 }
 
-// Logout revokes the token of identity.
-func (s *Service) Logout(ctx context.Context, identity Identity) error {
+// RevokeToken revokes the token of identity.
+func (s *Service) RevokeToken(ctx context.Context, identity Identity) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Delete(&database.Token{}, "id = ?", identity.TokenID).Error; err != nil {
 			return fmt.Errorf("revoke token of user id=%s: %w", identity.UserID, err)

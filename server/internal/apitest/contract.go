@@ -12,7 +12,6 @@ import (
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"tallyline/server/api"
@@ -76,9 +75,9 @@ func assertConformance(t testing.TB, request *http.Request, response Response) {
 		Request: request, PathParams: pathParameters, Route: route, Options: options,
 	}
 	if response.Status < http.StatusBadRequest {
-		assert.NoError(t, openapi3filter.ValidateRequest(t.Context(), requestInput), "accepted request violates the contract")
+		require.NoError(t, openapi3filter.ValidateRequest(t.Context(), requestInput), "accepted request violates the contract")
 	}
-	assert.NoError(t, openapi3filter.ValidateResponse(t.Context(), &openapi3filter.ResponseValidationInput{
+	require.NoError(t, openapi3filter.ValidateResponse(t.Context(), &openapi3filter.ResponseValidationInput{
 		RequestValidationInput: requestInput,
 		Status:                 response.Status,
 		Header:                 response.Header,

@@ -73,7 +73,8 @@ func New(ctx context.Context, options Options) (*App, error) {
 	}
 	app := &App{db: db, logger: options.Logger}
 	if err := app.initialize(ctx, options); err != nil {
-		return nil, errors.Join(err, database.Close(db))
+		database.Close(db)
+		return nil, err
 	}
 	return app, nil
 }
@@ -155,6 +156,7 @@ func (a *App) openListener(address string, certificate *tls.Certificate) error {
 // Run serves until ctx is done. It then waits up to shutdownTimeout for running requests, sends the
 // pending mail and closes the database.
 func (a *App) Run(ctx context.Context) error {
+	defer database.Close(a.db)
 	a.logger.Info("server listening", "url", a.URL)
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.server.Serve(a.listener) })
@@ -171,5 +173,5 @@ func (a *App) Run(ctx context.Context) error {
 	// Shutdown closes the listener only if Serve has already started.
 	a.listener.Close()
 	a.accounts.WaitForPendingMail()
-	return errors.Join(group.Wait(), shutdownError, database.Close(a.db))
+	return errors.Join(group.Wait(), shutdownError)
 }

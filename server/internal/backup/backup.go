@@ -56,8 +56,8 @@ func (s *Service) GetSummary(ctx context.Context, userID uuid.UUID) (Summary, er
 	return newSummary(state), nil
 }
 
-// Restore returns the visible records.
-func (s *Service) Restore(ctx context.Context, userID uuid.UUID) (record.Set, Summary, error) {
+// RestoreRecords returns the visible records.
+func (s *Service) RestoreRecords(ctx context.Context, userID uuid.UUID) (record.Set, Summary, error) {
 	var records record.Set
 	summary, err := s.withStore(ctx, userID, func(store *store) (err error) {
 		records, err = store.loadSet(store.queryVisible)
@@ -66,8 +66,8 @@ func (s *Service) Restore(ctx context.Context, userID uuid.UUID) (record.Set, Su
 	return records, summary, err
 }
 
-// Delete removes every record, tombstone and workbook row. It leaves the workbook files.
-func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
+// DeleteData removes every record, tombstone and workbook row. It leaves the workbook files.
+func (s *Service) DeleteData(ctx context.Context, userID uuid.UUID) error {
 	_, err := s.withStore(ctx, userID, func(store *store) error {
 		for _, table := range allTables {
 			if err := deleteRows(store.queryAll(table)); err != nil {

@@ -9,7 +9,7 @@ import (
 // mergeResult is the outcome of comparing the uploaded records of one table with the stored ones.
 type mergeResult struct {
 	// storedByID holds, for each uploaded record that had one, the metadata of its row before the merge.
-	storedByID map[uuid.UUID]record.Record
+	storedByID recordMap
 	accepted   []record.Record
 	rejected   []record.Record
 }
@@ -22,7 +22,7 @@ func shouldReplace(stored, uploaded record.Record) bool {
 	return uploaded.UpdatedAt.After(stored.UpdatedAt)
 }
 
-func mergeRecords(storedByID map[uuid.UUID]record.Record, records []record.Record) mergeResult {
+func mergeRecords(storedByID recordMap, records []record.Record) mergeResult {
 	result := mergeResult{storedByID: storedByID}
 	for _, uploaded := range records {
 		if stored, isStored := storedByID[uploaded.ID]; !isStored || shouldReplace(stored, uploaded) {
@@ -67,7 +67,7 @@ func (r mergeResult) hasDeletionOrRevival() bool {
 }
 
 // computeCountDelta returns the change in the number of visible records.
-func (r mergeResult) computeCountDelta(deletedMetricsByID map[uuid.UUID]record.Record) int64 {
+func (r mergeResult) computeCountDelta(deletedMetricsByID recordMap) int64 {
 	isVisible := func(candidate record.Record) bool {
 		hasDeletedParent := candidate.MetricID.Valid && deletedMetricsByID[candidate.MetricID.UUID].Deleted
 		return !candidate.Deleted && !hasDeletedParent

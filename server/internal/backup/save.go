@@ -10,9 +10,13 @@ import (
 	"tallyline/server/internal/record"
 )
 
-// Save makes the live records equal to those of upload, whatever their timestamps, and adds the
+// initialRevision is the revision of saved rows. A save expires every earlier cursor, so its rows are
+// never a change since a valid one.
+const initialRevision = 0
+
+// SaveRecords makes the live records equal to those of upload, whatever their timestamps, and adds the
 // tombstones of upload to the stored ones. It may modify the slices of upload.
-func (s *Service) Save(ctx context.Context, userID uuid.UUID, upload record.Set) (Summary, error) {
+func (s *Service) SaveRecords(ctx context.Context, userID uuid.UUID, upload record.Set) (Summary, error) {
 	return s.withStore(ctx, userID, func(store *store) error {
 		for table, records := range groupByTable(upload) {
 			if err := store.replaceLiveRecords(table, records); err != nil {
@@ -23,7 +27,6 @@ func (s *Service) Save(ctx context.Context, userID uuid.UUID, upload record.Set)
 			return err
 		}
 		store.expireCursors()
-		store.state.Revision = store.nextRevision
 		store.state.SavedAt = new(time.Now())
 		return store.saveState()
 	})
@@ -42,5 +45,5 @@ func (s *store) replaceLiveRecords(table string, records []record.Record) error 
 		stored, isStored := tombstonesByID[uploaded.ID]
 		return uploaded.Deleted && isStored && !shouldReplace(stored, uploaded)
 	})
-	return s.writeRecords(table, records, tombstonesByID)
+	return s.writeRecords(table, records, tombstonesByID, initialRevision)
 }

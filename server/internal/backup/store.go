@@ -18,6 +18,9 @@ var (
 	childTables = []string{database.EntriesTable, database.ChartConfigsTable}
 )
 
+// recordMap holds records by id.
+type recordMap map[uuid.UUID]record.Record
+
 // store reads and writes the records of one user within one transaction.
 //
 // Each row is a tombstone, hidden (live, with a parent metric that is a tombstone) or visible.
@@ -25,8 +28,6 @@ type store struct {
 	tx    database.UserTx
 	key   encryption.UserKey
 	state database.Backup
-	// nextRevision is the revision of every row that this transaction writes.
-	nextRevision int64
 }
 
 func openStore(tx database.UserTx, keyring *encryption.Keyring) (*store, error) {
@@ -38,7 +39,7 @@ func openStore(tx database.UserTx, keyring *encryption.Keyring) (*store, error) 
 	if err != nil {
 		return nil, err
 	}
-	return &store{tx: tx, key: key, state: state, nextRevision: state.Revision + 1}, nil
+	return &store{tx: tx, key: key, state: state}, nil
 }
 
 // queryAll selects the user's rows. Every other query of a record table starts from it.
@@ -107,13 +108,13 @@ func (s *store) loadRecords(table string, query *gorm.DB) ([]record.Record, erro
 	return records, rows.Err()
 }
 
-// loadMetadata returns the records that query selects by id, without their content.
-func loadMetadata(query *gorm.DB) (map[uuid.UUID]record.Record, error) {
+// loadMetadata returns the records that query selects, without their content.
+func loadMetadata(query *gorm.DB) (recordMap, error) {
 	var records []record.Record
 	if err := query.Select("id, metric_id, updated_at, deleted").Find(&records).Error; err != nil {
 		return nil, fmt.Errorf("load metadata from table=%s: %w", query.Statement.Table, err)
 	}
-	recordsByID := make(map[uuid.UUID]record.Record, len(records))
+	recordsByID := make(recordMap, len(records))
 	for _, loaded := range records {
 		recordsByID[loaded.ID] = loaded
 	}
@@ -122,7 +123,7 @@ func loadMetadata(query *gorm.DB) (map[uuid.UUID]record.Record, error) {
 
 // writeRecords encrypts and stores records. storedByID must contain each of them that already has a
 // row; those rows are deleted first, because COPY cannot update.
-func (s *store) writeRecords(table string, records []record.Record, storedByID map[uuid.UUID]record.Record) error {
+func (s *store) writeRecords(table string, records []record.Record, storedByID recordMap, revision int64) error {
 	if len(records) == 0 {
 		return nil
 	}
@@ -133,7 +134,7 @@ func (s *store) writeRecords(table string, records []record.Record, storedByID m
 		}
 	}
 	if len(replacedIDs) > 0 {
-		if err := deleteRows(s.queryAll(table).Where("id = ANY(?)", toArray(replacedIDs))); err != nil {
+		if err := deleteRows(s.queryAll(table).Where("id = ANY(?)", convertToArray(replacedIDs))); err != nil {
 			return err
 		}
 	}
@@ -150,7 +151,7 @@ func (s *store) writeRecords(table string, records []record.Record, storedByID m
 			pgtype.UUID{Bytes: s.tx.User.ID, Valid: true},
 			pgtype.UUID{Bytes: written.ID, Valid: true},
 			pgtype.UUID{Bytes: written.MetricID.UUID, Valid: written.MetricID.Valid},
-			written.UpdatedAt, s.nextRevision, written.Deleted, ciphertext,
+			written.UpdatedAt, revision, written.Deleted, ciphertext,
 		}, nil
 	}))
 }
@@ -162,9 +163,9 @@ func deleteRows(query *gorm.DB) error {
 	return nil
 }
 
-// toArray makes ids one query parameter. GORM expands a slice to one parameter per element, and
+// convertToArray makes ids one query parameter. GORM expands a slice to one parameter per element, and
 // PostgreSQL accepts only 65,535.
-func toArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
+func convertToArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
 	elements := make([]pgtype.UUID, len(ids))
 	for index, id := range ids {
 		elements[index] = pgtype.UUID{Bytes: id, Valid: true}

@@ -12,9 +12,9 @@ import (
 	"tallyline/server/internal/record"
 )
 
-// Sync merges upload into the backup. Without a cursor it returns every visible record and tombstone.
+// SyncRecords merges upload into the backup. Without a cursor it returns every visible record and tombstone.
 // With one it returns those that the device lacks, or ErrCursorExpired.
-func (s *Service) Sync(ctx context.Context, userID uuid.UUID, upload record.Upload) (record.Set, Summary, error) {
+func (s *Service) SyncRecords(ctx context.Context, userID uuid.UUID, upload record.Upload) (record.Set, Summary, error) {
 	var response record.Set
 	summary, err := s.withStore(ctx, userID, func(store *store) (err error) {
 		if upload.Cursor == "" {
@@ -50,14 +50,14 @@ func (s *store) syncChanges(upload record.Set, cursor string) (record.Set, error
 		result := resultsByTable[table]
 		isMissingOnDevice := s.tx.Where("revision > ?", cursorRevision)
 		if len(result.rejected) > 0 {
-			isMissingOnDevice = isMissingOnDevice.Or("id = ANY(?)", toArray(listIDs(result.rejected)))
+			isMissingOnDevice = isMissingOnDevice.Or("id = ANY(?)", convertToArray(listIDs(result.rejected)))
 		}
 		if len(undeletedMetricIDs) > 0 {
-			isMissingOnDevice = isMissingOnDevice.Or("metric_id = ANY(?)", toArray(undeletedMetricIDs))
+			isMissingOnDevice = isMissingOnDevice.Or("metric_id = ANY(?)", convertToArray(undeletedMetricIDs))
 		}
 		return s.queryVisibleAndTombstones(table).
 			Where(isMissingOnDevice).
-			Where("id <> ALL(?)", toArray(listIDs(result.accepted)))
+			Where("id <> ALL(?)", convertToArray(listIDs(result.accepted)))
 	})
 }
 
@@ -65,8 +65,9 @@ func (s *store) syncChanges(upload record.Set, cursor string) (record.Set, error
 func (s *store) mergeSet(upload record.Set) (map[string]mergeResult, error) {
 	resultsByTable := map[string]mergeResult{}
 	acceptedCount := 0
+	nextRevision := s.state.Revision + 1
 	for table, records := range groupByTable(upload) {
-		result, err := s.mergeTable(table, records)
+		result, err := s.mergeTable(table, records, nextRevision)
 		if err != nil {
 			return nil, err
 		}
@@ -78,37 +79,37 @@ func (s *store) mergeSet(upload record.Set) (map[string]mergeResult, error) {
 	}
 
 	metrics, entries := resultsByTable[database.MetricsTable], resultsByTable[database.EntriesTable]
-	if err := s.markChildrenChanged(metrics.listRevivedIDs()); err != nil {
+	if err := s.markChildrenChanged(metrics.listRevivedIDs(), nextRevision); err != nil {
 		return nil, err
 	}
 	if err := s.updateCounts(metrics, entries); err != nil {
 		return nil, err
 	}
-	s.state.Revision = s.nextRevision
+	s.state.Revision = nextRevision
 	s.state.SavedAt = new(time.Now())
 	return resultsByTable, s.saveState()
 }
 
-func (s *store) mergeTable(table string, records []record.Record) (mergeResult, error) {
+func (s *store) mergeTable(table string, records []record.Record, revision int64) (mergeResult, error) {
 	if len(records) == 0 {
 		return mergeResult{}, nil
 	}
-	storedByID, err := loadMetadata(s.queryAll(table).Where("id = ANY(?)", toArray(listIDs(records))))
+	storedByID, err := loadMetadata(s.queryAll(table).Where("id = ANY(?)", convertToArray(listIDs(records))))
 	if err != nil {
 		return mergeResult{}, err
 	}
 	result := mergeRecords(storedByID, records)
-	return result, s.writeRecords(table, result.accepted, storedByID)
+	return result, s.writeRecords(table, result.accepted, storedByID, revision)
 }
 
 // markChildrenChanged makes every device receive the entries and charts of metricIDs again.
-func (s *store) markChildrenChanged(metricIDs []uuid.UUID) error {
+func (s *store) markChildrenChanged(metricIDs []uuid.UUID, revision int64) error {
 	if len(metricIDs) == 0 {
 		return nil
 	}
 	for _, table := range childTables {
-		children := s.queryLive(table).Where("metric_id = ANY(?)", toArray(metricIDs))
-		if err := children.Update("revision", s.nextRevision).Error; err != nil {
+		children := s.queryLive(table).Where("metric_id = ANY(?)", convertToArray(metricIDs))
+		if err := children.Update("revision", revision).Error; err != nil {
 			return fmt.Errorf("update revisions in table=%s: %w", table, err)
 		}
 	}

@@ -30,8 +30,8 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	if err != nil {
 		return nil, err
 	}
-	// One user has 10 rows and the next 250,000. This mode plans each query for its arguments, where a
-	// prepared statement would settle on one generic plan.
+	// This mode plans each query for its arguments. The generic plan of a prepared statement can neither
+	// use a partial index nor hash a large array parameter.
 	connectionConfig.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
 	connectionConfig.ConnectTimeout = connectTimeout
 
@@ -49,13 +49,12 @@ func Open(ctx context.Context, databaseURL string) (*gorm.DB, error) {
 	})
 }
 
-// Close closes the connection pool of db.
-func Close(db *gorm.DB) error {
-	pool, err := db.DB()
-	if err != nil {
-		return err
+// Close closes the connection pool of db. It ignores errors, which come only from connections that are
+// already broken.
+func Close(db *gorm.DB) {
+	if pool, err := db.DB(); err == nil {
+		pool.Close()
 	}
-	return pool.Close()
 }
 
 // Migrate applies the pending migrations under an advisory lock, so instances can start together.

@@ -37,7 +37,7 @@ type Backup struct {
 	UserID uuid.UUID `gorm:"primaryKey"`
 	// Generation is replaced when rows are removed without tombstones, which expires all cursors.
 	Generation uuid.UUID
-	// Revision increases with each transaction that writes records.
+	// Revision increases with each sync that writes records.
 	Revision    int64
 	SavedAt     *time.Time
 	MetricCount int64

@@ -52,7 +52,7 @@ func (s *Server) registerUser(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	session, err := s.Accounts.Register(c.UserContext(), string(request.Email), request.Password)
+	session, err := s.Accounts.RegisterUser(c.UserContext(), string(request.Email), request.Password)
 	if err != nil {
 		return err
 	}
@@ -64,7 +64,7 @@ func (s *Server) loginUser(c *fiber.Ctx) error {
 	if err != nil {
 		return err
 	}
-	session, err := s.Accounts.Login(c.UserContext(), string(request.Email), request.Password)
+	session, err := s.Accounts.LoginUser(c.UserContext(), string(request.Email), request.Password)
 	if err != nil {
 		return err
 	}
@@ -72,7 +72,7 @@ func (s *Server) loginUser(c *fiber.Ctx) error {
 }
 
 func (s *Server) logoutUser(c *fiber.Ctx, identity account.Identity) error {
-	if err := s.Accounts.Logout(c.UserContext(), identity); err != nil {
+	if err := s.Accounts.RevokeToken(c.UserContext(), identity); err != nil {
 		return err
 	}
 	return c.SendStatus(fiber.StatusNoContent)
@@ -106,7 +106,7 @@ func (s *Server) deleteAccount(c *fiber.Ctx, identity account.Identity) error {
 	if err != nil {
 		return err
 	}
-	if err := s.Accounts.Delete(c.UserContext(), identity.UserID, request.Password); err != nil {
+	if err := s.Accounts.DeleteUser(c.UserContext(), identity.UserID, request.Password); err != nil {
 		return err
 	}
 	s.removeOrphanedFiles(c.UserContext(), identity.UserID)

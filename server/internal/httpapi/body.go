@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"mime"
 	"net"
 	"net/http"
 	"strings"
@@ -31,7 +30,8 @@ func openBody(c *fiber.Ctx, expectedMediaType string, maxBytes int64) (io.Reader
 	if encoding := c.Get(fiber.HeaderContentEncoding); encoding != "" && !strings.EqualFold(encoding, "identity") {
 		return nil, errCompressedBody
 	}
-	if mediaType, _, err := mime.ParseMediaType(c.Get(fiber.HeaderContentType)); err != nil || mediaType != expectedMediaType {
+	mediaType, _, _ := strings.Cut(c.Get(fiber.HeaderContentType), ";")
+	if !strings.EqualFold(strings.TrimSpace(mediaType), expectedMediaType) {
 		return nil, &mediaTypeError{expectedMediaType: expectedMediaType}
 	}
 	if int64(c.Request().Header.ContentLength()) > maxBytes {

@@ -67,7 +67,7 @@ func TestInvalidRecordIsRejectedBeforeRestOfBody(t *testing.T) {
 	_, user := startWithUser(t)
 
 	request := user.StartSave(100 << 20)
-	request.WriteBytes([]byte(`{"metrics":[{},`))
+	request.WriteBytes([]byte(`{"metrics":[` + strings.Repeat("{},", 10_000)))
 
 	request.ReadResponse().RequireError(http.StatusBadRequest, "invalid_record")
 }

@@ -43,7 +43,7 @@ func (s *Server) saveData(c *fiber.Ctx, identity account.Identity) error {
 	if upload.Cursor != "" {
 		return validation.NewUnknownFieldError("/cursor")
 	}
-	summary, err := s.Backups.Save(c.UserContext(), identity.UserID, upload.Records)
+	summary, err := s.Backups.SaveRecords(c.UserContext(), identity.UserID, upload.Records)
 	if err != nil {
 		return err
 	}
@@ -51,7 +51,7 @@ func (s *Server) saveData(c *fiber.Ctx, identity account.Identity) error {
 }
 
 func (s *Server) restoreData(c *fiber.Ctx, identity account.Identity) error {
-	records, summary, err := s.Backups.Restore(c.UserContext(), identity.UserID)
+	records, summary, err := s.Backups.RestoreRecords(c.UserContext(), identity.UserID)
 	if err != nil {
 		return err
 	}
@@ -63,7 +63,7 @@ func (s *Server) syncData(c *fiber.Ctx, identity account.Identity) error {
 	if err != nil {
 		return err
 	}
-	records, summary, err := s.Backups.Sync(c.UserContext(), identity.UserID, upload)
+	records, summary, err := s.Backups.SyncRecords(c.UserContext(), identity.UserID, upload)
 	if err != nil {
 		return err
 	}
@@ -79,7 +79,7 @@ func (s *Server) getSummary(c *fiber.Ctx, identity account.Identity) error {
 }
 
 func (s *Server) deleteData(c *fiber.Ctx, identity account.Identity) error {
-	if err := s.Backups.Delete(c.UserContext(), identity.UserID); err != nil {
+	if err := s.Backups.DeleteData(c.UserContext(), identity.UserID); err != nil {
 		return err
 	}
 	s.removeOrphanedFiles(c.UserContext(), identity.UserID)

@@ -77,8 +77,8 @@ func (s *eventSocket) sendMessage(messageType int, data []byte) error {
 	return nil
 }
 
-// close sends closeCode and returns once the reading goroutine has ended.
-func (s *eventSocket) close(closeCode int) {
+// closeWithCode sends closeCode and returns once the reading goroutine has ended.
+func (s *eventSocket) closeWithCode(closeCode int) {
 	if err := s.sendMessage(websocket.CloseMessage, websocket.FormatCloseMessage(closeCode, "")); err == nil {
 		select {
 		case <-s.disconnected:

@@ -34,21 +34,21 @@ type eventsAuthentication struct {
 func (s *Server) subscribeToEvents(connection *websocket.Conn) {
 	socket := openEventSocket(connection)
 	if !s.webSocketSemaphore.TryAcquire(1) {
-		socket.close(websocket.CloseInternalServerErr)
+		socket.closeWithCode(websocket.CloseInternalServerErr)
 		return
 	}
 	defer s.webSocketSemaphore.Release(1)
 
 	switch err := s.streamSummaries(context.Background(), socket); {
 	case errors.Is(err, errShuttingDown), errors.Is(err, errDisconnected):
-		socket.close(websocket.CloseGoingAway)
+		socket.closeWithCode(websocket.CloseGoingAway)
 	case errors.Is(err, errInvalidMessage):
-		socket.close(closeInvalidMessage)
+		socket.closeWithCode(closeInvalidMessage)
 	case errors.Is(err, account.ErrInvalidToken), errors.Is(err, database.ErrUserNotFound):
-		socket.close(closeUnauthorized)
+		socket.closeWithCode(closeUnauthorized)
 	default:
 		s.Logger.Error("event stream failed", "error", err)
-		socket.close(websocket.CloseInternalServerErr)
+		socket.closeWithCode(websocket.CloseInternalServerErr)
 	}
 }
 
@@ -58,7 +58,7 @@ func (s *Server) streamSummaries(ctx context.Context, socket *eventSocket) error
 	if err != nil {
 		return err
 	}
-	identity, err := s.Accounts.Authenticate(ctx, token)
+	identity, err := s.Accounts.VerifyToken(ctx, token)
 	if err != nil {
 		return err
 	}
@@ -113,7 +113,7 @@ func (s *Server) receiveToken(socket *eventSocket) (string, error) {
 // getSummaryByToken authenticates on each call, because a token can expire or be revoked while the
 // connection is open.
 func (s *Server) getSummaryByToken(ctx context.Context, token string) (backup.Summary, error) {
-	identity, err := s.Accounts.Authenticate(ctx, token)
+	identity, err := s.Accounts.VerifyToken(ctx, token)
 	if err != nil {
 		return backup.Summary{}, err
 	}

@@ -21,7 +21,7 @@ func (s *Server) requireToken(handler authenticatedHandler) fiber.Handler {
 		if !strings.EqualFold(scheme, "Bearer") {
 			return account.ErrInvalidToken
 		}
-		identity, err := s.Accounts.Authenticate(c.UserContext(), token)
+		identity, err := s.Accounts.VerifyToken(c.UserContext(), token)
 		if err != nil {
 			return err
 		}

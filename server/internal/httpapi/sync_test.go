@@ -92,6 +92,14 @@ func TestSyncWithLatestCursorReturnsNothing(t *testing.T) {
 	assert.Empty(t, user.SyncSince(cursor).ListRecords())
 }
 
+func TestSyncWithCursorOfSaveOmitsEarlierTombstones(t *testing.T) {
+	_, user := startWithUser(t)
+	user.SyncAll(apitest.NewMetric().DeleteAt(1))
+	cursor := user.SaveRecords(apitest.NewMetric())
+
+	assert.Empty(t, user.SyncSince(cursor).ListRecords())
+}
+
 func TestRepeatedSyncChangesNothing(t *testing.T) {
 	_, user := startWithUser(t)
 	metric := apitest.NewMetric()
@@ -145,7 +153,7 @@ func TestDeleteDataExpiresCursors(t *testing.T) {
 func TestUnrecognizedCursorIsExpired(t *testing.T) {
 	server, user := startWithUser(t)
 	otherUserCursor := server.RegisterUser().SaveRecords()
-	futureCursor := user.SaveRecords() + "0"
+	futureCursor := user.SaveRecords() + "9" // A cursor ends with its revision.
 
 	for _, cursor := range []string{"malformed", otherUserCursor, futureCursor} {
 		user.PostSync(cursor).RequireError(http.StatusConflict, "cursor_expired")

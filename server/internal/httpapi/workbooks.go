@@ -30,7 +30,7 @@ func (s *Server) uploadWorkbook(c *fiber.Ctx, identity account.Identity) error {
 	if err != nil {
 		return err
 	}
-	stored, err := s.Workbooks.Create(c.UserContext(), identity.UserID, name, content)
+	stored, err := s.Workbooks.CreateWorkbook(c.UserContext(), identity.UserID, name, content)
 	if err != nil {
 		return err
 	}
@@ -38,7 +38,7 @@ func (s *Server) uploadWorkbook(c *fiber.Ctx, identity account.Identity) error {
 }
 
 func (s *Server) listWorkbooks(c *fiber.Ctx, identity account.Identity) error {
-	workbooks, err := s.Workbooks.List(c.UserContext(), identity.UserID)
+	workbooks, err := s.Workbooks.ListWorkbooks(c.UserContext(), identity.UserID)
 	if err != nil {
 		return err
 	}
@@ -54,7 +54,7 @@ func (s *Server) downloadWorkbook(c *fiber.Ctx, identity account.Identity) error
 	if err != nil {
 		return workbook.ErrNotFound
 	}
-	name, content, err := s.Workbooks.Read(c.UserContext(), identity.UserID, workbookID)
+	name, content, err := s.Workbooks.ReadWorkbook(c.UserContext(), identity.UserID, workbookID)
 	if err != nil {
 		return err
 	}
@@ -68,7 +68,7 @@ func (s *Server) deleteWorkbook(c *fiber.Ctx, identity account.Identity) error {
 	if err != nil {
 		return workbook.ErrNotFound
 	}
-	if err := s.Workbooks.Delete(c.UserContext(), identity.UserID, workbookID); err != nil {
+	if err := s.Workbooks.DeleteWorkbook(c.UserContext(), identity.UserID, workbookID); err != nil {
 		return err
 	}
 	s.removeOrphanedFiles(c.UserContext(), identity.UserID)

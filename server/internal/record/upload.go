@@ -4,17 +4,12 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"time"
 
-	"github.com/go-json-experiment/json"
 	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"tallyline/server/internal/validation"
 )
-
-// maxRecordBytes is about four times the size of the largest valid record with every character escaped.
-const maxRecordBytes = 32 << 10
 
 // ErrInvalidRecord marks a *validation.Error that is inside a record, not in the structure around it.
 var ErrInvalidRecord = errors.New("invalid record")
@@ -36,7 +31,7 @@ func (e *DuplicateIDError) Error() string {
 	return fmt.Sprintf("%s repeats the id %s", e.Path, e.ID)
 }
 
-// DecodeUpload reads body one record at a time and stops at the first invalid one. Its error is a
+// DecodeUpload reads body in batches and stops at the first invalid record. Its error is a
 // *validation.Error, a *DuplicateIDError or a read error of body.
 func DecodeUpload(body io.Reader) (Upload, error) {
 	decoder := validation.NewDecoder(body)
@@ -105,64 +100,27 @@ func decodeArray(decoder *jsontext.Decoder, newSchema func() schema) ([]Record, 
 	seenIDs := map[uuid.UUID]bool{}
 	formatCurrentPath := func() string { return fmt.Sprintf("%s[%d]", arrayName, len(records)) }
 	for decoder.PeekKind() != jsontext.KindEndArray {
-		data, err := decoder.ReadValue()
+		batch, err := readBatch(decoder)
 		if err != nil {
 			return nil, err
 		}
-		record, err := decodeRecord(data, newSchema())
-		if validationError, ok := errors.AsType[*validation.Error](err); ok {
-			return nil, fmt.Errorf("%w: %w", ErrInvalidRecord, validationError.WithParent(formatCurrentPath()))
+		decodeBatch(batch, newSchema)
+		for _, item := range batch {
+			if validationError, ok := errors.AsType[*validation.Error](item.err); ok {
+				return nil, fmt.Errorf("%w: %w", ErrInvalidRecord, validationError.WithParent(formatCurrentPath()))
+			}
+			if item.err != nil {
+				return nil, item.err
+			}
+			if seenIDs[item.record.ID] {
+				return nil, &DuplicateIDError{Path: formatCurrentPath(), ID: item.record.ID}
+			}
+			seenIDs[item.record.ID] = true
+			records = append(records, item.record)
 		}
-		if err != nil {
-			return nil, err
-		}
-		if seenIDs[record.ID] {
-			return nil, &DuplicateIDError{Path: formatCurrentPath(), ID: record.ID}
-		}
-		seenIDs[record.ID] = true
-		records = append(records, record)
 	}
 	_, err := decoder.ReadToken() // The closing bracket.
 	return records, err
-}
-
-func decodeRecord(data []byte, value schema) (Record, error) {
-	if len(data) > maxRecordBytes {
-		return Record{}, &validation.Error{Reason: fmt.Sprintf("must be at most %d bytes", maxRecordBytes)}
-	}
-	if err := validation.DecodeJSON(data, value); err != nil {
-		return Record{}, err
-	}
-	fields := value.getMetadata()
-	if fields.deleted != nil && *fields.deleted {
-		// The other fields are discarded, so they are optional.
-		if err := validation.CheckFields(value, "ID", "MetricID", "UpdatedAt"); err != nil {
-			return Record{}, err
-		}
-		return newRecord(fields, nil), nil
-	}
-	if err := validation.CheckStruct(value); err != nil {
-		return Record{}, err
-	}
-	content, err := json.Marshal(value)
-	if err != nil {
-		return Record{}, fmt.Errorf("encode record: %w", err)
-	}
-	return newRecord(fields, content), nil
-}
-
-// newRecord returns a tombstone if content is nil.
-func newRecord(fields metadata, content []byte) Record {
-	record := Record{
-		ID:        uuid.UUID(*fields.id),
-		UpdatedAt: time.Time(*fields.updatedAt),
-		Deleted:   content == nil,
-		Content:   content,
-	}
-	if fields.metricID != nil {
-		record.MetricID = uuid.NullUUID{UUID: uuid.UUID(*fields.metricID), Valid: true}
-	}
-	return record
 }
 
 // readToken returns the text of the next token, or an error with mismatchReason if it has another kind.

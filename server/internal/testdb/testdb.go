@@ -50,7 +50,7 @@ func OpenDatabase(t testing.TB, databaseURL string) *gorm.DB {
 	t.Helper()
 	db, err := database.Open(t.Context(), databaseURL)
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, database.Close(db)) })
+	t.Cleanup(func() { database.Close(db) })
 	return db
 }
 

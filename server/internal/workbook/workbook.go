@@ -52,8 +52,8 @@ func NewService(db *gorm.DB, keyring *encryption.Keyring, directoryPath string) 
 	return &Service{db: db, keyring: keyring, directory: directory}, nil
 }
 
-// Create stores content under a new id.
-func (s *Service) Create(ctx context.Context, userID uuid.UUID, name string, content []byte) (Workbook, error) {
+// CreateWorkbook stores content under a new id.
+func (s *Service) CreateWorkbook(ctx context.Context, userID uuid.UUID, name string, content []byte) (Workbook, error) {
 	workbook := Workbook{ID: uuid.New(), Name: name, SizeBytes: len(content), CreatedAt: time.Now()}
 	err := s.withUserKey(ctx, userID, func(tx database.UserTx, key encryption.UserKey) error {
 		var workbookCount int64
@@ -78,8 +78,8 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, name string, con
 	return workbook, err
 }
 
-// List returns the user's workbooks, newest first.
-func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]Workbook, error) {
+// ListWorkbooks returns the user's workbooks, newest first.
+func (s *Service) ListWorkbooks(ctx context.Context, userID uuid.UUID) ([]Workbook, error) {
 	var workbooks []Workbook
 	err := s.withUserKey(ctx, userID, func(tx database.UserTx, key encryption.UserKey) (err error) {
 		workbooks, err = loadWorkbooks(queryWorkbooks(tx).Order("created_at DESC"), key)
@@ -88,8 +88,8 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]Workbook, error
 	return workbooks, err
 }
 
-// Read returns the name and the content of a workbook.
-func (s *Service) Read(ctx context.Context, userID, workbookID uuid.UUID) (name string, content []byte, err error) {
+// ReadWorkbook returns the name and the content of a workbook.
+func (s *Service) ReadWorkbook(ctx context.Context, userID, workbookID uuid.UUID) (name string, content []byte, err error) {
 	err = s.withUserKey(ctx, userID, func(tx database.UserTx, key encryption.UserKey) error {
 		workbooks, err := loadWorkbooks(queryWorkbooks(tx).Where("id = ?", workbookID), key)
 		if err != nil {
@@ -109,9 +109,9 @@ func (s *Service) Read(ctx context.Context, userID, workbookID uuid.UUID) (name 
 	return name, content, err
 }
 
-// Delete removes the row of a workbook. It leaves the file for RemoveOrphanedFiles, so that a failed
+// DeleteWorkbook removes the row of a workbook. It leaves the file for RemoveOrphanedFiles, so that a failed
 // commit cannot leave a row without a file.
-func (s *Service) Delete(ctx context.Context, userID, workbookID uuid.UUID) error {
+func (s *Service) DeleteWorkbook(ctx context.Context, userID, workbookID uuid.UUID) error {
 	return database.WithUserLock(ctx, s.db, userID, func(tx database.UserTx) error {
 		result := queryWorkbooks(tx).Delete(&database.Workbook{}, "id = ?", workbookID)
 		if result.Error != nil {
