@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayIndex } from '../../../analytics/day';
 import type { MetricHistory } from '../../../analytics/history';
+import { MetricChartList } from '../../../components/charts/MetricChartList';
 import { HelperText } from '../../../components/HelperText';
 import { useStyles } from '../styles/MetricOverview.styles';
 import { StatisticsCard } from './StatisticsCard';
@@ -16,6 +17,7 @@ interface MetricOverviewProps {
 /** Everything above the timeline. It is memoized so that loading older entries skips the charts. */
 export const MetricOverview = memo(function MetricOverviewContent({
   history,
+  onOpenDay,
 }: MetricOverviewProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -25,6 +27,7 @@ export const MetricOverview = memo(function MetricOverviewContent({
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
       <SummaryCard history={history} />
       {entries.length > 0 && <StatisticsCard history={history} />}
+      <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />
     </View>
   );
 });
