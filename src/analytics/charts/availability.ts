@@ -31,7 +31,7 @@ const FIXED_GROUPINGS: Partial<Record<ChartType, Grouping>> = {
   dayFrequency: 'weekday',
 };
 
-export function isFrequencyType(type: ChartType): boolean {
+export function isFrequencyType(type: ChartType): type is 'hourFrequency' | 'dayFrequency' {
   return type === 'hourFrequency' || type === 'dayFrequency';
 }
 

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { BIN_COUNT } from '../../models/chartConfig';
+import { BIN_COUNT, type Grouping } from '../../models/chartConfig';
 import { MAX_RATING, MIN_RATING } from '../../models/limits';
 import { listTrackedPoints, type Series } from '../series';
 import { computeEqualWidthBins, computeValueBins, type Bin } from './bins';
@@ -23,6 +23,11 @@ const DISCRETE_VALUES: Partial<Record<QuantityType, number[]>> = {
   boolean: [0, 1],
 };
 
+/** Returns the values that each get their own bin, or undefined when binCount applies. */
+export function findDiscreteValues(grouping: Grouping, quantity: Quantity): number[] | undefined {
+  return grouping === 'none' ? DISCRETE_VALUES[quantity.type] : undefined;
+}
+
 function buildPlot(bins: Bin[], quantity: Quantity): SeriesPlotModel<HistogramPoint> {
   const isDiscrete = bins[0].min === bins[0].max;
   const xAxis: XAxis = isDiscrete
@@ -44,7 +49,7 @@ export function computeHistogram(
   binCount = BIN_COUNT.default,
 ): HistogramData {
   const values = listTrackedPoints(series).map(point => point.value);
-  const discreteValues = series.grouping === 'none' ? DISCRETE_VALUES[quantity.type] : undefined;
+  const discreteValues = findDiscreteValues(series.grouping, quantity);
   const bins = discreteValues
     ? computeValueBins(values, discreteValues)
     : computeEqualWidthBins(values, binCount);

@@ -29,7 +29,6 @@ export const charts = {
     weekday: '{{measure}} by weekday',
     entryValue: 'entry value',
   },
-  groupName: { day: 'day', week: 'week', month: 'month', hourOfDay: 'hour', weekday: 'weekday' },
   groupUnit: {
     none_one: 'entry',
     none_other: 'entries',

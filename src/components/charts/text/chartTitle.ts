@@ -48,7 +48,7 @@ function formatSubject(context: TitleContext): string {
       return options.grouping === 'none'
         ? i18n.t('charts.title.entryShare')
         : i18n.t('charts.title.groupShare', {
-            group: i18n.t(`charts.groupName.${options.grouping}`),
+            group: i18n.t(`charts.groupUnit.${options.grouping}_one`),
           });
     default:
       return upperFirst(formatSeriesName(context));

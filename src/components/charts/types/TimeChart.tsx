@@ -28,7 +28,7 @@ export function TimeChart({ data, context, ...chartProps }: ChartProps<TimeChart
     legendItems.push({ label, color: colors.text, symbol: 'line' });
   }
   if (period && series.points.some(point => point.isPartial)) {
-    const label = t('charts.legend.partial', { period: t(`charts.groupName.${period}`) });
+    const label = t('charts.legend.partial', { period: t(`charts.groupUnit.${period}_one`) });
     legendItems.push(
       options.type === 'line'
         ? { label, color: metric.colour, symbol: 'outline' }

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { findTypeRestriction, isFrequencyType } from '../../../analytics/charts/availability';
+import { CHART_ICONS } from '../../../components/charts/chartIcons';
+import { HelperText } from '../../../components/HelperText';
+import { Section } from '../../../components/Section';
+import { TileSelector } from '../../../components/TileSelector';
+import { CHART_TYPES } from '../../../models/chartConfig';
+import type { ChartFormProps } from '../viewmodel/useChartForm';
+
+const COLUMN_COUNT = 5;
+
+export function TypeSection({ form }: ChartFormProps) {
+  const { t } = useTranslation();
+  const restrictions = CHART_TYPES.map(type => findTypeRestriction(form.metric, type));
+  const restriction = restrictions.find(Boolean);
+  return (
+    <Section title={t('chartSettings.type.title')}>
+      <TileSelector
+        label={t('chartSettings.type.title')}
+        columnCount={COLUMN_COUNT}
+        options={CHART_TYPES.map((type, index) => ({
+          value: type,
+          icon: CHART_ICONS[type],
+          label: t(
+            isFrequencyType(type) ? `chartSettings.type.short.${type}` : `charts.type.${type}`,
+          ),
+          accessibilityLabel: t(`charts.type.${type}`),
+          disabled: restrictions[index] !== undefined,
+        }))}
+        value={form.options.type}
+        onChange={form.selectType}
+      />
+      {restriction && <HelperText text={t(`chartSettings.restriction.${restriction}`)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,17 @@
+import { createStyles } from '../../../hooks/useTheme';
+
+export const useStyles = createStyles(({ colors, spacing, radius, borderWidth }) => ({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  bounds: { flexDirection: 'row', gap: spacing.sm },
+  bound: { flex: 1 },
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: spacing.xxs,
+    borderRadius: radius.field,
+    borderWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));
