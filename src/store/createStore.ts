@@ -11,7 +11,7 @@ import {
   writeState,
 } from './persistence';
 import { rootReducer } from './rootReducer';
-import { clockUpdated, localeUpdated } from './slices/deviceSlice';
+import { deviceInitialized } from './slices/deviceSlice';
 import { sessionCheckMiddleware } from './thunks/sessionThunks';
 
 export type StoreServices = Pick<DeviceServices, 'storage' | 'keychain' | 'locale'>;
@@ -38,8 +38,13 @@ export function createStore(services: StoreServices, backupService: BackupServic
         serializableCheck: false,
       }).concat(readFailureMiddleware, writeRetryMiddleware, sessionCheckMiddleware),
   });
-  store.dispatch(clockUpdated(Date.now()));
-  store.dispatch(localeUpdated(services.locale.getLocale()));
+  store.dispatch(
+    deviceInitialized({
+      now: Date.now(),
+      locale: services.locale.getLocale(),
+      defaultServerUrl: backupService.defaultServerUrl,
+    }),
+  );
   persistStore(store);
   return store;
 }

@@ -1,1 +1,136 @@
-export const account = {};
+export const account = {
+  title: 'Account & Backup',
+  timestamp: '{{day}} at {{time}}',
+  signIn: 'Sign in',
+  access: { signInRequired: 'Sign in required', offline: 'Offline' },
+  signedOut: {
+    title: 'Keep a backup',
+    message:
+      'Save your metrics to the server, move them to a new phone or share them between devices. Everything else works without an account.',
+    signIn: 'Sign in or create account',
+  },
+  sessionExpired: {
+    title: 'You’ve been signed out',
+    message: 'Sign in as {{email}} to keep backing up. Your data is safe on this phone.',
+    signIn: 'Sign in again',
+    staySignedOut: 'Stay signed out',
+  },
+  encryption:
+    'Backups are encrypted on the way and on the server. Nothing is sent until you sync or save.',
+  status: {
+    lastSaved: 'Last saved to server',
+    neverSaved: 'No backup yet',
+    checking: 'Checking…',
+    metrics: 'Metrics',
+    entries: 'Entries',
+    pendingChanges: 'Changes to sync',
+    offline: 'You’re offline. Changes stay on this phone until you sync.',
+    changedElsewhere: 'Another device has changed the backup. Sync to get its changes.',
+    notSynced: 'Sync merges this backup with what’s on this phone.',
+  },
+  sync: {
+    label: 'Sync',
+    running: 'Syncing…',
+    failed: 'Couldn’t sync',
+    succeeded: 'Synced',
+    upToDate: 'Everything was already up to date',
+    result_one: 'Sent {{formattedCount}} change, received {{receivedCount}}',
+    result_other: 'Sent {{formattedCount}} changes, received {{receivedCount}}',
+    fullSync: 'This was a full sync, so everything on this phone was sent.',
+    removedMetrics: 'Deleted on another device: {{names}}',
+    confirmTitle: 'Sync with a different account?',
+    confirmMessage:
+      'This phone last synced with another account. Syncing merges its data with the backup of {{email}}.',
+    confirm: 'Merge and sync',
+  },
+  save: {
+    label: 'Save to server',
+    description: 'Replace the backup with this phone’s data',
+    running: 'Saving…',
+    failed: 'Couldn’t save',
+    succeeded: 'Saved to server',
+    confirmTitle: 'Save to server?',
+    confirmMessage: 'This replaces everything in the backup with the data on this phone.',
+    confirm: 'Replace the backup',
+    firstConfirmMessage: 'This creates your backup from the data on this phone.',
+    firstConfirm: 'Create the backup',
+  },
+  restore: {
+    label: 'Restore from server',
+    description: 'Replace this phone’s data with the backup',
+    running: 'Restoring…',
+    failed: 'Couldn’t restore',
+    succeeded: 'Restored',
+    calendarSettings:
+      'Settings aren’t part of the backup. On this phone, weeks start on {{weekday}} and days start at {{time}}.',
+    confirmTitle: 'Restore from server?',
+    confirmMessage_zero: 'This replaces everything on this phone with the backup.',
+    confirmMessage_one:
+      'This replaces everything on this phone, including {{formattedCount}} change that you haven’t synced.',
+    confirmMessage_other:
+      'This replaces everything on this phone, including {{formattedCount}} changes that you haven’t synced.',
+    confirm: 'Replace this phone’s data',
+    firstConfirm: 'Restore the backup',
+  },
+  comparison: { phone: 'This phone', backup: 'Backup', counts: '{{metrics}} · {{entries}}' },
+  workbooks: {
+    description: 'Exports kept on the server',
+    fileCount_zero: 'No files',
+    fileCount_one: '{{count}} file',
+    fileCount_other: '{{count}} files',
+  },
+  accountSection: 'Account',
+  signOut: {
+    label: 'Sign out',
+    confirmTitle: 'Sign out?',
+    confirm: 'Sign out of this phone',
+    confirmMessage: 'Your data stays on this phone, and your backup stays on the server.',
+  },
+  deleteData: {
+    label: 'Delete server data',
+    description: 'The data on this phone stays',
+    running: 'Deleting…',
+    failed: 'Couldn’t delete',
+    succeeded: 'Server data deleted',
+    result: 'The data on this phone is unchanged',
+    confirmTitle: 'Delete server data?',
+    confirmMessage:
+      'This permanently removes your backup and saved workbooks from the server. The data on this phone stays.',
+    confirm: 'Delete from the server',
+  },
+  deleteAccount: {
+    label: 'Delete account',
+    confirmTitle: 'Delete account?',
+    confirmMessage:
+      'This permanently deletes {{email}} with its backup and saved workbooks. The data on this phone stays.',
+    confirm: 'Delete my account',
+    succeeded: 'Account deleted',
+  },
+  password: {
+    label: 'Password',
+    show: 'Show password',
+    hide: 'Hide password',
+    required: 'Enter your password',
+  },
+  progress: {
+    waiting: 'Waiting for the server',
+    upload: 'Uploading',
+    download: 'Downloading',
+    hint: 'Keep Tallyline open until this finishes.',
+  },
+  errors: {
+    cancelled: 'Cancelled. Nothing changed on this phone.',
+    timeout: 'The server took too long to answer. Your data is safe on this phone. Try again.',
+    unreachable: 'Couldn’t reach the server. Your data is safe on this phone.',
+    malformed_response: 'The server’s answer couldn’t be read. Nothing changed on this phone.',
+    empty_device:
+      'This phone has no metrics, so saving would leave the backup empty. To get your data from the server, use Restore.',
+    empty_backup:
+      'The server has no backup for this account, so there’s nothing to restore. Save or sync from the phone that has your data first.',
+    concurrent_edit: 'Something was edited on this phone meanwhile. Nothing was lost. Try again.',
+    unauthorized: 'You’ve been signed out. Sign in again.',
+    not_found: 'The server couldn’t find this.',
+    storageFull: 'This phone’s storage is full. Free up some space and try again.',
+    unknown: 'Something went wrong. Your data is safe on this phone.',
+  },
+};

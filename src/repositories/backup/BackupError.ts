@@ -20,6 +20,6 @@ export class BackupError extends Error {
   }
 }
 
-export function hasErrorCode(error: unknown, code: BackupErrorCode): boolean {
-  return error instanceof BackupError && error.code === code;
+export function hasErrorCode(error: unknown, ...codes: BackupErrorCode[]): boolean {
+  return error instanceof BackupError && codes.includes(error.code);
 }

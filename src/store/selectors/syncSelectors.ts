@@ -1,8 +1,8 @@
 import sumBy from 'lodash/sumBy';
 import { MS_PER_DAY } from '../../utils/time';
 import type { RootState } from '../rootReducer';
-import { selectIsOnline, selectNow } from '../slices/deviceSlice';
-import { selectAccount, selectIsSignedIn } from '../slices/sessionSlice';
+import { selectDefaultServerUrl, selectIsOnline, selectNow } from '../slices/deviceSlice';
+import { selectAccount, selectIsSignedIn, selectLastServerUrl } from '../slices/sessionSlice';
 
 const SYNC_OVERDUE_MS = 7 * MS_PER_DAY;
 
@@ -13,6 +13,16 @@ export function selectServerAccess(state: RootState): ServerAccess {
     return 'signInRequired';
   }
   return selectIsOnline(state) ? 'available' : 'offline';
+}
+
+export function selectServerUrl(state: RootState): string {
+  return selectLastServerUrl(state) ?? selectDefaultServerUrl(state);
+}
+
+/** Returns undefined while the default address is in use. */
+export function selectCustomServerUrl(state: RootState): string | undefined {
+  const serverUrl = selectServerUrl(state);
+  return serverUrl === selectDefaultServerUrl(state) ? undefined : serverUrl;
 }
 
 /** The number of records that the next sync uploads. */

@@ -1,14 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DeviceLocale } from '../../device/DeviceServices';
 
-export interface DeviceState {
+interface DeviceState {
   /** Milliseconds since the epoch, updated each minute and on resume. */
   now: number;
   locale: DeviceLocale;
   isOnline: boolean;
+  defaultServerUrl: string;
 }
 
-// createStore replaces now and locale before it returns.
+// createStore dispatches deviceInitialized before it returns.
 const initialState: DeviceState = {
   now: 0,
   locale: {
@@ -19,12 +20,16 @@ const initialState: DeviceState = {
     groupingSeparator: ',',
   },
   isOnline: true,
+  defaultServerUrl: '',
 };
 
 export const deviceSlice = createSlice({
   name: 'device',
   initialState,
   reducers: {
+    deviceInitialized(device, action: PayloadAction<Omit<DeviceState, 'isOnline'>>) {
+      Object.assign(device, action.payload);
+    },
     clockUpdated(device, action: PayloadAction<number>) {
       device.now = action.payload;
     },
@@ -40,8 +45,11 @@ export const deviceSlice = createSlice({
     selectNow: device => device.now,
     selectLocale: device => device.locale,
     selectIsOnline: device => device.isOnline,
+    selectDefaultServerUrl: device => device.defaultServerUrl,
   },
 });
 
-export const { clockUpdated, localeUpdated, networkStatusUpdated } = deviceSlice.actions;
-export const { selectNow, selectLocale, selectIsOnline } = deviceSlice.selectors;
+export const { deviceInitialized, clockUpdated, localeUpdated, networkStatusUpdated } =
+  deviceSlice.actions;
+export const { selectNow, selectLocale, selectIsOnline, selectDefaultServerUrl } =
+  deviceSlice.selectors;

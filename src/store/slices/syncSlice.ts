@@ -53,8 +53,9 @@ export const syncSlice = createSlice({
       .addMatcher(isAnyOf(signedIn, signedOut, sessionExpired), clearCursor),
   selectors: {
     selectCursor: sync => sync.cursor,
+    selectPendingIds: sync => sync.pendingIds,
   },
 });
 
 export const { serverDataDeleted } = syncSlice.actions;
-export const { selectCursor } = syncSlice.selectors;
+export const { selectCursor, selectPendingIds } = syncSlice.selectors;

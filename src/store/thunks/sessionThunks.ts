@@ -7,12 +7,8 @@ import type { Connection } from '../../repositories/backup/backupService';
 import type { RequestOptions } from '../../repositories/backup/sendRequest';
 import type { AppDispatch, AppThunk } from '../appThunk';
 import type { RootState } from '../rootReducer';
-import { selectIsSignedIn, selectLastServerUrl, sessionExpired } from '../slices/sessionSlice';
-
-export function getServerUrl(): AppThunk<string> {
-  return (_dispatch, getState, { backupService }) =>
-    selectLastServerUrl(getState()) ?? backupService.defaultServerUrl;
-}
+import { selectServerUrl } from '../selectors/syncSelectors';
+import { selectIsSignedIn, sessionExpired } from '../slices/sessionSlice';
 
 /** A token that cannot be removed now is never used, and is removed at the next start. */
 export function discardToken(): AppThunk<Promise<void>> {
@@ -37,7 +33,7 @@ export function getConnection(): AppThunk<Promise<Connection>> {
       await dispatch(expireSession());
       throw new BackupError('unauthorized');
     }
-    return { serverUrl: dispatch(getServerUrl()), token };
+    return { serverUrl: selectServerUrl(getState()), token };
   };
 }
 

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useTheme } from '../../hooks/useTheme';
+import type { TransferProgress } from '../../repositories/backup/sendRequest';
+import { Typography } from '../Typography';
+import { useStyles } from './styles/ServerActionSheet.styles';
+
+export function ActionProgress({ progress }: { progress?: TransferProgress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatPercent } = useFormatter();
+  const isUploadComplete = progress?.direction === 'upload' && progress.fraction === 1;
+  const transfer = isUploadComplete ? undefined : progress;
+  return (
+    <View accessible role="progressbar" style={[styles.content, styles.row]}>
+      <View style={styles.spinner}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      </View>
+      <View style={styles.text}>
+        <Typography weight="medium">
+          {t(`account.progress.${transfer?.direction ?? 'waiting'}`)}
+        </Typography>
+        <Typography variant="caption" color="textSecondary">
+          {t('account.progress.hint')}
+        </Typography>
+      </View>
+      {transfer?.fraction !== undefined && (
+        <Typography variant="subheading">
+          {formatPercent(Math.floor(transfer.fraction * 100))}
+        </Typography>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { createStyles } from '../../../hooks/useTheme';
+
+export const useStyles = createStyles(() => ({
+  spinner: { flex: 1 },
+}));
