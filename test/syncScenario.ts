@@ -92,12 +92,16 @@ function runStep(store: AppStore, { operation, argument }: Step): unknown {
   }
 }
 
+export async function syncInOrder(...stores: AppStore[]): Promise<void> {
+  for (const store of stores) {
+    await store.dispatch(syncWithServer());
+  }
+}
+
 /** Runs the steps, then syncs each store twice, so that every change reaches every store. */
 export async function runSyncScenario(stores: AppStore[], steps: Step[]): Promise<void> {
   for (const step of steps) {
     await runStep(stores[step.deviceIndex], step);
   }
-  for (const store of [...stores, ...stores]) {
-    await store.dispatch(syncWithServer());
-  }
+  await syncInOrder(...stores, ...stores);
 }

@@ -111,7 +111,7 @@ function handleWorkbookRequest(user: FakeUser, route: string): FakeResponse {
   const workbook = user.workbooks.find(({ id }) => route.endsWith(id));
   switch (route) {
     case 'POST /workbooks':
-      user.workbooks.unshift(buildWorkbook());
+      user.workbooks.unshift(buildWorkbookMetadata());
       return { status: 201, body: user.workbooks[0] };
     case 'GET /workbooks':
       return { status: 200, body: { workbooks: user.workbooks } };
@@ -125,7 +125,7 @@ function handleWorkbookRequest(user: FakeUser, route: string): FakeResponse {
   }
 }
 
-export function buildWorkbook(overrides: Partial<Workbook> = {}): Workbook {
+export function buildWorkbookMetadata(overrides: Partial<Workbook> = {}): Workbook {
   return {
     id: createId(),
     name: 'Tallyline.xlsx',

@@ -14,7 +14,12 @@ import { buildChartConfig, buildDailyEntries, buildMetric, TEST_NOW } from '../.
 import { FakeKeychain } from '../../../test/fakes/FakeKeychain';
 import { FakeServer } from '../../../test/fakes/FakeServer';
 import { FakeStorage } from '../../../test/fakes/FakeStorage';
-import { DEVICE_COUNT, runSyncScenario, syncScenario } from '../../../test/syncScenario';
+import {
+  DEVICE_COUNT,
+  runSyncScenario,
+  syncInOrder,
+  syncScenario,
+} from '../../../test/syncScenario';
 import {
   getSortedRecords,
   getVisibleRecords,
@@ -33,12 +38,6 @@ let server, servicesA, phoneA, phoneB;
 
 function setClock(time) {
   jest.setSystemTime(new Date(`2026-07-01T${time}:00Z`));
-}
-
-async function syncInOrder(...stores) {
-  for (const store of stores) {
-    await store.dispatch(syncWithServer());
-  }
 }
 
 function logValue(store, value1) {
