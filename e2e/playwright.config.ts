@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 
 const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 4173);
+const LISTEN_ADDRESS = `127.0.0.1:${PREVIEW_PORT + 1}`;
 const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel error';
 
 const chromiumPath =
@@ -30,6 +31,19 @@ export default defineConfig({
       command: `npx vite build ${VITE_OPTIONS} && npx vite preview ${VITE_OPTIONS} --port ${PREVIEW_PORT}`,
       cwd: '..',
       port: PREVIEW_PORT,
+      env: { LISTEN_ADDRESS },
+      timeout: 300000,
+    },
+    {
+      command: 'go run ./cmd/devserver',
+      cwd: '../server',
+      url: `https://${LISTEN_ADDRESS}/healthz`,
+      ignoreHTTPSErrors: true,
+      env: {
+        LISTEN_ADDRESS,
+        DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgres:///tallyline_e2e',
+        WORKBOOK_DIRECTORY: '.dev/e2e-workbooks',
+      },
       timeout: 300000,
     },
   ],

@@ -67,7 +67,7 @@ it('downloads and shares a workbook', async () => {
 });
 
 it('opens no share sheet when storage is full', async () => {
-  services.files.isStorageFull = true;
+  services.files.isFull = true;
   await openWorkbooks();
   await pressButtons('June.xlsx', 'Share');
 
