@@ -5,7 +5,6 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 import { createBackupService } from '../../src/repositories/backup/backupService';
-import type { SummarySocket } from '../../src/repositories/backup/summarySocket';
 import { FakeApi, type FakeRequest, type FakeResponse } from './FakeApi';
 
 export const FAKE_SERVER_URL = 'https://backup.test';
@@ -16,6 +15,14 @@ export const FAKE_CREDENTIALS = {
   email: 'user@example.com',
   password: 'test-password',
 };
+
+interface FakeSocket {
+  onopen: (() => void) | null;
+  onmessage: ((event: { data?: string }) => void) | null;
+  onclose: ((event: { code?: number }) => void) | null;
+  send(message: unknown): void;
+  close(): void;
+}
 
 function toRequest({ method = '', url, headers, data }: InternalAxiosRequestConfig): FakeRequest {
   return {
@@ -41,7 +48,7 @@ export class FakeServer {
   readonly user = this.api.addUser(FAKE_CREDENTIALS.email, FAKE_CREDENTIALS.password);
   readonly requests: FakeRequest[] = [];
   /** Each authenticated socket with its token. */
-  readonly sockets = new Map<SummarySocket, string>();
+  readonly sockets = new Map<FakeSocket, string>();
   readonly backupService = createBackupService(FAKE_SERVER_URL, {
     adapter: config => this.handleHttpRequest(config),
     openSocket: () => this.openSocket(),
@@ -67,7 +74,7 @@ export class FakeServer {
     });
   }
 
-  closeSocket(socket: SummarySocket, code: number): void {
+  closeSocket(socket: FakeSocket, code: number): void {
     this.sockets.delete(socket);
     socket.onclose?.({ code });
   }
@@ -95,8 +102,8 @@ export class FakeServer {
     return response;
   }
 
-  private openSocket(): SummarySocket {
-    const socket: SummarySocket = {
+  private openSocket(): FakeSocket {
+    const socket: FakeSocket = {
       onopen: null,
       onmessage: null,
       onclose: null,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import type { TransferProgress } from '../../repositories/backup/sendRequest';
