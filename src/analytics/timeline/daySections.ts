@@ -19,6 +19,10 @@ export interface DaySection {
   entries: TimelineEntry[];
 }
 
+function compareNewestFirst(first: DaySection, second: DaySection): number {
+  return second.day - first.day;
+}
+
 /** Unlike forEachEntryInRange, it skips empty days: a page of search results can span years. */
 function listTimelineEntries(history: MetricHistory, range: DayRange): TimelineEntry[] {
   const { metric, entries, calendar } = history;
@@ -44,5 +48,12 @@ export function listDaySections(histories: MetricHistory[], range: DayRange): Da
         .sort((first, second) => compareByTimestamp(first.entry, second.entry))
         .reverse(),
     }))
-    .sort((first, second) => second.day - first.day);
+    .sort(compareNewestFirst);
+}
+
+/** Adds an empty section for day when sections has none. */
+export function includeDay(sections: DaySection[], day: DayIndex): DaySection[] {
+  return sections.some(section => section.day === day)
+    ? sections
+    : [{ day, entries: [] }, ...sections].sort(compareNewestFirst);
 }

@@ -1,1 +1,28 @@
-export const journal = {};
+export const journal = {
+  search: 'Search notes and metrics',
+  closeSearch: 'Close search',
+  searching: 'Searching…',
+  matchCount: '{{entryCount}} found',
+  filter: 'Filter by metric',
+  archived: 'Archived',
+  removeFilter: 'Remove the filter {{name}}',
+  showAllMetrics: 'Show all metrics',
+  showMonth: 'Show month calendar',
+  showList: 'Show list',
+  backToToday: 'Back to today',
+  addTitle: 'Add entry · {{day}}',
+  previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
+  next: { week: 'Next week', month: 'Next month', year: 'Next year' },
+  dayLabel: '{{day}}, {{metricCount}} logged',
+  monthSummary: 'Logged in {{month}}',
+  emptyMonth: 'Nothing logged in this month. Tap a day to add an entry.',
+  noMetrics: {
+    title: 'Your journal starts here',
+    message: 'Create a metric, and everything you log will appear here, day by day.',
+  },
+  noEntries: 'Everything you log appears here, day by day, with your notes.',
+  noMatch: {
+    title: 'No entries found',
+    message: 'No note or metric name matches “{{query}}”. Try fewer or shorter words.',
+  },
+};

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DayActivity } from '../../../analytics/timeline/activity';
+import { Touchable, type TouchableProps } from '../../../components/Touchable';
+import { Typography } from '../../../components/Typography';
+import { useCalendar } from '../../../hooks/useCalendar';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useStyles } from '../styles/DayCell.styles';
+
+/** Two rows of dots. */
+const MAX_DOT_COUNT = 10;
+
+interface DayCellProps extends Omit<TouchableProps, 'children'> {
+  activity: DayActivity;
+  isSelected: boolean;
+  showsWeekday?: boolean;
+}
+
+/** A date with one dot for each metric logged on it. */
+export function DayCell({ activity, isSelected, showsWeekday, ...touchableProps }: DayCellProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { today } = useCalendar();
+  const { formatDay, formatMetricCount } = useFormatter();
+  const { day, metrics } = activity;
+  const highlightColor = isSelected || day === today ? 'primary' : undefined;
+  return (
+    <Touchable
+      aria-label={t('journal.dayLabel', {
+        day: formatDay(day, 'longWeekdayDayMonth'),
+        metricCount: formatMetricCount(metrics.length),
+      })}
+      aria-selected={isSelected}
+      disabled={day > today}
+      style={[styles.cell, isSelected && styles.selected]}
+      {...touchableProps}
+    >
+      {showsWeekday && (
+        <Typography
+          variant="controlSmall"
+          color={highlightColor ?? 'textSecondary'}
+          numberOfLines={1}
+        >
+          {formatDay(day, 'shortWeekday')}
+        </Typography>
+      )}
+      <Typography variant="control" weight="semibold" color={highlightColor}>
+        {formatDay(day, 'day')}
+      </Typography>
+      <View style={styles.dots}>
+        {metrics.slice(0, MAX_DOT_COUNT).map(({ id, colour }) => (
+          <View key={id} style={[styles.dot, { backgroundColor: colour }]} />
+        ))}
+      </View>
+    </Touchable>
+  );
+}
