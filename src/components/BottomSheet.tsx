@@ -74,14 +74,14 @@ export function BottomSheet({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
             >
               {children}
             </ScrollView>
           ) : (
             children
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           <View style={{ height: insets.bottom }} />
         </View>
       </KeyboardAvoidingView>

@@ -24,4 +24,6 @@ export const useStyles = createStyles(({ colors, spacing, radius }) => ({
     marginBottom: spacing.md,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  contentAboveFooter: { paddingBottom: spacing.xs },
+  footer: { paddingTop: spacing.md },
 }));
