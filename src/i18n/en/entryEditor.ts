@@ -10,12 +10,13 @@ export const entryEditor = {
   qualifiedLabel: '{{name}}, {{detail}}',
   recentValues: 'Recent values',
   toggleSign: 'Change sign',
+  toggleValue2Sign: 'Change sign of {{name}}',
   numberPad: { title: 'Number pad', separator: 'Decimal separator', backspace: 'Backspace' },
   date: 'Date',
   time: 'Time',
   start: { title: 'Start', date: 'Start date', time: 'Start time' },
-  end: { title: 'End', date: 'End date', time: 'End time' },
-  beforeDayStart: 'Your day starts at {{dayStart}}, so this is early on {{date}}.',
+  end: { title: 'End', date: 'End date', time: 'End time', at: 'Until {{time}}' },
+  beforeDayStart: 'Your day starts at {{dayStart}}, so {{time}} here is early on {{date}}.',
   note: 'Note',
   notePlaceholder: 'Add a note',
   durationMode: {
@@ -27,9 +28,10 @@ export const entryEditor = {
   timer: {
     action: { idle: 'Start timer', running: 'Stop timer', stopped: 'Keep timing' },
     idle: 'Ready when you are',
-    running: 'Started {{day}} · {{time}}',
+    running: 'Started at {{time}} · {{day}}',
     stopped: 'Stopped, and not saved yet',
     hint: 'The timer keeps running when you leave this screen or close the app.',
+    stoppedHint: 'Save it under Start and end, or keep timing from the same start.',
     discard: 'Discard timer',
     discardTitle: 'Discard this timer?',
     discardMessage: 'The time so far won’t be logged.',
@@ -38,17 +40,16 @@ export const entryEditor = {
   lastEvent: 'Last: {{day}} · {{time}}',
   firstEntry: 'Your first entry',
   goal: {
+    progress: 'Goal progress',
     otherPeriod: { day: 'that day', week: 'that week', month: 'that month' },
     target: { atLeast: '{{amount}}', atMost: 'max. {{amount}}' },
-    current: {
-      sum: '{{figure}} of {{target}} so far {{period}}',
-      avg: 'Average {{period}}: {{figure}} · goal {{target}}',
-    },
+    current: '{{figure}} of {{target}} so far {{period}}',
     projected: {
       sum: 'Brings {{period}} to {{figure}} of {{target}}',
       avg: 'Makes {{period}}’s average {{figure}} · goal {{target}}',
     },
     met: 'Meets your {{amount}} goal',
+    countMet: 'Meets your goal for {{period}}',
   },
   errors: {
     required: {

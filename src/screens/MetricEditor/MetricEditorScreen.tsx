@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardSheet } from '../../components/DiscardSheet';
 import { HelperText } from '../../components/HelperText';
+import { RemindersField } from '../../components/reminders/RemindersField';
 import { Screen } from '../../components/Screen';
 import { AppearanceSection } from './components/AppearanceSection';
 import { CategorySection } from './components/CategorySection';
@@ -30,6 +31,10 @@ export function MetricEditorScreen() {
         <CategorySection form={form} />
         <MeasurementSection form={form} />
         <GoalSection form={form} />
+        <RemindersField
+          reminders={form.draft.reminders}
+          onChange={reminders => form.updateDraft({ reminders })}
+        />
       </Screen>
       <DiscardSheet guard={guard} />
     </>

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HelperText } from '../../../components/HelperText';
+import { MetricBadge } from '../../../components/MetricBadge';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Typography } from '../../../components/Typography';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { textVariants } from '../../../theme';
+import { EVENT_BADGE_SIZE, useStyles } from '../styles/FirstValue.styles';
+import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
+import { SignButton } from './SignButton';
+import { ValueInputGroup } from './ValueInputGroup';
+
+function LargeValue({ viewModel }: EntryEditorProps) {
+  const styles = useStyles();
+  const { formatValue } = useFormatter();
+  const { metric, form } = viewModel;
+  if (metric.kind === 'event') {
+    return <MetricBadge metric={metric} size={EVENT_BADGE_SIZE} />;
+  }
+  if (metric.kind === 'boolean') {
+    return (
+      <Typography variant="display">{formatValue(form.fields.value1 ?? 0, metric)}</Typography>
+    );
+  }
+  const hasSign = metric.kind === 'number';
+  return (
+    <>
+      {hasSign && <SignButton viewModel={viewModel} valueKey="value1" />}
+      <ValueInputGroup
+        viewModel={viewModel}
+        valueKey="value1"
+        maxFontSize={textVariants.display.fontSize}
+        style={[styles.inputs, hasSign && styles.inputsAfterSign]}
+      />
+    </>
+  );
+}
+
+function Caption({ viewModel: { form, hint } }: EntryEditorProps) {
+  if (form.errors.value1 !== undefined) {
+    return <HelperText type="error" text={form.errors.value1} />;
+  }
+  if (hint?.isGoalMet) {
+    return <HelperText type="success" text={hint.text} />;
+  }
+  return (
+    <Typography variant="bodySmall" color="textSecondary" align="center">
+      {hint?.text}
+    </Typography>
+  );
+}
+
+export function FirstValue({ viewModel }: EntryEditorProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { metric, hint } = viewModel;
+  return (
+    <View style={styles.container}>
+      <View style={styles.valueRow}>
+        <LargeValue viewModel={viewModel} />
+      </View>
+      <View style={styles.caption}>
+        <Caption viewModel={viewModel} />
+        {hint?.goalFraction !== undefined && (
+          <ProgressBar
+            label={t('entryEditor.goal.progress')}
+            fraction={hint.goalFraction}
+            tint={metric.colour}
+            style={styles.progressBar}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useStyles } from '../styles/FirstValueOptions.styles';
+import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
+import { ValueTiles } from './ValueTiles';
+
+/** Sets value 1 with one press: the possible values of its kind, or the recent ones. */
+export function FirstValueOptions({ viewModel }: EntryEditorProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatValue } = useFormatter();
+  const { metric, form, inputs, recentValues } = viewModel;
+  if (metric.kind === 'rating' || metric.kind === 'boolean') {
+    return (
+      <ValueTiles
+        kind={metric.kind}
+        label={metric.name}
+        value={form.fields.value1}
+        onChange={value => inputs.selectValue('value1', value)}
+      />
+    );
+  }
+  if (metric.kind === 'event' || recentValues.length === 0) {
+    return null;
+  }
+  return (
+    <View role="radiogroup" aria-label={t('entryEditor.recentValues')} style={styles.chips}>
+      {recentValues.map(value => (
+        <Chip
+          key={value}
+          label={formatValue(value, metric)}
+          isSelected={value === form.fields.value1}
+          onPress={() => inputs.selectValue('value1', value)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Typography } from '../../../components/Typography';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { PAD_ROWS, type PadKey } from '../services/numberPad';
+import { COMPACT_WINDOW_HEIGHT, useStyles } from '../styles/NumberPad.styles';
+
+interface NumberPadProps {
+  onKeyPress(key: PadKey): void;
+  onLayout(): void;
+}
+
+export function NumberPad({ onKeyPress, onLayout }: NumberPadProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { decimalSeparator } = useFormatter().locale;
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+
+  function renderKey(key: (typeof PAD_ROWS)[number][number]) {
+    const isDigit = key !== 'separator' && key !== 'backspace';
+    return (
+      <Pressable
+        key={key}
+        role="button"
+        aria-label={isDigit ? key : t(`entryEditor.numberPad.${key}`)}
+        style={({ pressed }) => [
+          styles.key,
+          isCompact && styles.compactKey,
+          pressed && styles.pressedKey,
+        ]}
+        onPress={() => onKeyPress(key)}
+        onLongPress={key === 'backspace' ? () => onKeyPress('clear') : undefined}
+      >
+        {key === 'backspace' ? (
+          <Icon name="backspace-outline" color="text" />
+        ) : (
+          <Typography variant="heading" weight="medium">
+            {isDigit ? key : decimalSeparator}
+          </Typography>
+        )}
+      </Pressable>
+    );
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={t('entryEditor.numberPad.title')}
+      style={styles.pad}
+      onLayout={onLayout}
+    >
+      {PAD_ROWS.map(keys => (
+        <View key={keys[0]} style={styles.row}>
+          {keys.map(renderKey)}
+        </View>
+      ))}
+    </View>
+  );
+}

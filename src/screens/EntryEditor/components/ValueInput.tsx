@@ -1,0 +1,109 @@
+import { useEffect, useRef } from 'react';
+import { Keyboard, Platform, Pressable, TextInput, View } from 'react-native';
+import { Typography } from '../../../components/Typography';
+import { useTheme } from '../../../hooks/useTheme';
+import type { ValuePart } from '../../../i18n/valueText';
+import type { ValueKey } from '../services/entryDraft';
+import { LINE_HEIGHT_RATIO, useStyles } from '../styles/ValueInput.styles';
+import type { ValueInputs } from '../viewmodel/useValueInputs';
+
+interface ValueInputProps {
+  inputs: ValueInputs;
+  valueKey: ValueKey;
+  part: ValuePart;
+  /** Accessibility label. */
+  label: string;
+  unit?: string;
+  placeholder?: string;
+  fontSize: number;
+  isInvalid: boolean;
+}
+
+/** A text input as wide as its text. The number pad replaces its on-screen keyboard. */
+export function ValueInput({
+  inputs,
+  valueKey,
+  part,
+  label,
+  unit,
+  placeholder = '0',
+  fontSize,
+  isInvalid,
+}: ValueInputProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const text = inputs.getText(valueKey, part);
+  const isActive = inputs.isActive(valueKey, part);
+  const isSelected = isActive && inputs.activeInput?.isSelected && text !== '';
+
+  useEffect(() => {
+    if (isActive) {
+      inputRef.current?.focus();
+    } else {
+      inputRef.current?.blur();
+    }
+  }, [isActive]);
+
+  function activateInput() {
+    // Android leaves the note's keyboard open when focus moves to an input that has none.
+    if (Platform.OS === 'android' && Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    }
+    inputs.focusInput(valueKey, part);
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      style={styles.touchTarget}
+      onPress={() => inputRef.current?.focus()}
+    >
+      <View style={[styles.field, isSelected && styles.selected]}>
+        {/* This invisible copy of the text gives the input its width. */}
+        <Typography
+          aria-hidden
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[
+            styles.text,
+            styles.sizingText,
+            { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO },
+          ]}
+        >
+          {text || placeholder}
+        </Typography>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={unit}
+          caretHidden
+          allowFontScaling={false}
+          autoCorrect={false}
+          inputMode="none"
+          placeholder={placeholder}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          style={[styles.text, styles.input, isInvalid && styles.invalid, { fontSize }]}
+          value={text}
+          onChangeText={changedText => inputs.changeText(valueKey, part, changedText)}
+          onFocus={activateInput}
+        />
+        {isActive && <View style={[styles.underline, isInvalid && styles.invalidUnderline]} />}
+      </View>
+      {unit !== undefined && (
+        <Typography
+          aria-hidden
+          variant="subheading"
+          weight="medium"
+          color="textSecondary"
+          numberOfLines={1}
+          style={styles.unit}
+        >
+          {unit}
+        </Typography>
+      )}
+    </Pressable>
+  );
+}

@@ -1,0 +1,21 @@
+import { createStyles } from '../../../hooks/useTheme';
+
+/** In a shorter window, keys shrink to the minimum touch target. */
+export const COMPACT_WINDOW_HEIGHT = 820;
+
+const KEY_GAP = 6;
+
+export const useStyles = createStyles(({ colors, spacing, radius, size }) => ({
+  pad: { gap: KEY_GAP },
+  row: { flexDirection: 'row', gap: KEY_GAP },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: size.touchTarget + spacing.sm,
+    borderRadius: radius.card,
+    backgroundColor: colors.surfaceVariant,
+  },
+  compactKey: { minHeight: size.touchTarget },
+  pressedKey: { backgroundColor: colors.borderStrong },
+}));
