@@ -1,7 +1,11 @@
 import { generateDemoRecords } from '../../dev/demo/generateDemoRecords';
+import { searchCorrelations } from '../../src/analytics/correlations/searchCorrelations';
 import { CHART_TYPES } from '../../src/models/chartConfig';
+import { groupEntriesByMetric } from '../../src/models/entryList';
 import { METRIC_KINDS } from '../../src/models/metric';
+import { scheduleSteps } from '../../src/utils/steps';
 import { TEST_NOW } from '../../test/builders';
+import { buildCalendar } from '../../test/history';
 
 const now = Date.parse(TEST_NOW);
 const records = generateDemoRecords(now);
@@ -33,6 +37,34 @@ describe('generateDemoRecords', () => {
       );
     },
   );
+
+  it('has exactly the three simulated correlations', async () => {
+    const calendar = buildCalendar();
+    const entriesByMetricId = groupEntriesByMetric(records.entries);
+    const histories = records.metrics.map(metric => ({
+      metric,
+      entries: entriesByMetricId[metric.id],
+      calendar,
+    }));
+
+    const { correlations } = await new Promise(resolve =>
+      scheduleSteps(searchCorrelations(histories, calendar), resolve),
+    );
+
+    expect(
+      correlations
+        .map(({ predictor, outcome, lagDays }) => [
+          predictor.metric.name,
+          outcome.metric.name,
+          lagDays,
+        ])
+        .sort(),
+    ).toEqual([
+      ['Coffee', 'Sleep', 1],
+      ['Running', 'Mood', 0],
+      ['Sleep', 'Mood', 0],
+    ]);
+  });
 
   it('has no value that JSON would change or drop', () => {
     expect(JSON.parse(JSON.stringify(records))).toStrictEqual(records);

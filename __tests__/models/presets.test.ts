@@ -1,7 +1,10 @@
+import omit from 'lodash/omit';
 import uniq from 'lodash/uniq';
 import { hasSelectableAggregate } from '../../src/models/measurement';
 import { CATEGORIES } from '../../src/models/metric';
+import { validateMetric } from '../../src/models/metricSchema';
 import { findPreset, PRESETS, suggestAggregate } from '../../src/models/presets/catalog';
+import { KEYWORDS_BY_PRESET_ID } from '../../src/models/presets/keywords';
 
 describe('PRESETS', () => {
   it('has at least 120 presets', () => {
@@ -20,6 +23,18 @@ describe('PRESETS', () => {
     const values = PRESETS.map(preset => preset[field]);
 
     expect(values).toEqual(uniq(values));
+  });
+
+  it('holds only valid metric fields', () => {
+    const violations = PRESETS.flatMap(preset =>
+      Object.keys(validateMetric(omit(preset, 'id'))).map(field => `${preset.id}.${field}`),
+    );
+
+    expect(violations).toEqual([]);
+  });
+
+  it('has a preset for each id that has keywords', () => {
+    expect(Object.keys(KEYWORDS_BY_PRESET_ID).filter(id => !findPreset(id))).toEqual([]);
   });
 
   it('sets aggregate exactly where it is selectable', () => {
