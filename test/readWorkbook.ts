@@ -1,8 +1,10 @@
 import { read, utils } from 'xlsx';
 
-/** Returns the displayed text of each row, by sheet name in workbook order. */
-export function readWorkbookRows(base64Content: string): Record<string, string[][]> {
-  const { SheetNames, Sheets } = read(base64Content, { type: 'base64' });
+/** Returns each row's displayed text, by sheet name. A string content is base64. */
+export function readWorkbookRows(
+  content: string | ArrayBuffer | Uint8Array,
+): Record<string, string[][]> {
+  const { SheetNames, Sheets } = read(content);
   return Object.fromEntries(
     SheetNames.map(name => [
       name,

@@ -1,1 +1,33 @@
-export const exportScreen = {};
+export const exportScreen = {
+  title: 'Export',
+  metrics: 'Metrics',
+  allMetrics: 'All metrics',
+  archivedEntryCount: '{{entryCount}} · archived',
+  sheetCount_one: '{{formattedCount}} sheet',
+  sheetCount_other: '{{formattedCount}} sheets',
+  summary: '{{sheetCount}} · {{entryCount}} · works offline',
+  nothingSelected: 'Choose at least one metric',
+  noEntries: 'No entries in this range. The sheets will have only their headings.',
+  formatHint: 'Each metric gets its own sheet. Durations are in seconds, Yes is 1 and No is 0.',
+  submit: 'Export to Excel',
+  addingRows: 'Adding your entries…',
+  writingFile: 'Writing the workbook…',
+  serverCopy: {
+    title: 'Keep a copy on the server',
+    subtitle: 'Find it later in Saved workbooks',
+    offline: 'Offline',
+    running: 'Sending a copy to the server…',
+    succeeded: 'Copy kept on the server',
+    location: '{{name}} is in Account & Backup, under Saved workbooks.',
+    failed: 'No copy was kept',
+  },
+  error: {
+    storageFull: 'Your phone’s storage is full. Free up some space, then try again.',
+    failed: 'Couldn’t export the workbook: {{cause}}',
+  },
+  empty: {
+    title: 'Nothing to export yet',
+    message: 'Create a metric and log a few entries, then take them to Excel from here.',
+    action: 'Create metric',
+  },
+};

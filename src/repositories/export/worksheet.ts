@@ -6,8 +6,8 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '../../utils/time';
 
 const COLUMNS = [
   { header: 'timestamp', characterCount: 20 },
-  { header: 'value1', characterCount: 12 },
-  { header: 'value2', characterCount: 12 },
+  { header: 'value1', characterCount: 11 },
+  { header: 'value2', characterCount: 11 },
   { header: 'note', characterCount: 60 },
 ];
 

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Typography } from '../../../components/Typography';
+import { useStyles } from '../styles/ProgressRow.styles';
+
+interface ProgressRowProps {
+  fraction: number;
+  onCancel(): void;
+}
+
+export function ProgressRow({ fraction, onCancel }: ProgressRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const label = t(fraction < 1 ? 'exportScreen.addingRows' : 'exportScreen.writingFile');
+  return (
+    <View style={styles.row}>
+      <View style={styles.status}>
+        <Typography variant="bodySmall" color="textSecondary" aria-live="polite">
+          {label}
+        </Typography>
+        <ProgressBar label={label} fraction={fraction} />
+      </View>
+      <Button isCompact variant="text" label={t('common.cancel')} onPress={onCancel} />
+    </View>
+  );
+}
