@@ -32,7 +32,7 @@ html {
 body {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
 }
 
 #root {
@@ -67,7 +67,10 @@ textarea {
   body {
     width: 390px;
     height: min(844px, 100vh - 32px);
-    border-radius: 28px;
+    box-sizing: border-box;
+    padding-top: 12px;
+    background: light-dark(#f9fafb, #0b0f19);
+    border-radius: 24px;
     outline: 1px solid light-dark(#c9cedb, #283145);
     /* Makes body the containing block of sheets, which have position: fixed. */
     contain: paint;

@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +37,8 @@ export function BottomSheet({
   children,
 }: BottomSheetProps) {
   const styles = useStyles();
-  const { colors, animationDurationMs } = useTheme();
+  const { t } = useTranslation();
+  const { animationDurationMs } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
@@ -54,9 +62,16 @@ export function BottomSheet({
       animationOutTiming={animationDurationMs}
       backdropTransitionInTiming={animationDurationMs}
       backdropTransitionOutTiming={animationDurationMs}
-      backdropColor={colors.backdrop}
       backdropOpacity={BACKDROP_OPACITY}
-      onBackdropPress={dismissSheet}
+      customBackdrop={
+        <Pressable
+          role="button"
+          aria-label={t('common.dismiss')}
+          disabled={!isDismissible}
+          onPress={dismissSheet}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={dismissSheet}
       onModalHide={sheet.runPendingAction}
       style={styles.modal}

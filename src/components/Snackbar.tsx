@@ -6,7 +6,6 @@ import { AccessibilityInfo } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import {
   SnackbarActionsContext,
-  useSnackbar,
   type SnackbarActions,
   type SnackbarMessage,
 } from '../hooks/useSnackbar';
@@ -14,7 +13,11 @@ import { useStyles } from './styles/Snackbar.styles';
 
 const DURATION_MS = 6000;
 
-type ActiveMessage = SnackbarMessage & { id: string };
+interface ActiveMessage extends SnackbarMessage {
+  id: string;
+  /** Keeps a newer message, which onUndo may have shown. */
+  onDismiss(): void;
+}
 
 const ActiveMessageContext = createContext<ActiveMessage | undefined>(undefined);
 
@@ -23,7 +26,10 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const actions = useMemo<SnackbarActions>(
     () => ({
       showSnackbar(message) {
-        setActiveMessage({ ...message, id: uniqueId() });
+        const id = uniqueId();
+        const onDismiss = () =>
+          setActiveMessage(active => (active?.id === id ? undefined : active));
+        setActiveMessage({ ...message, id, onDismiss });
         AccessibilityInfo.announceForAccessibility(message.text);
       },
       dismissSnackbar: () => setActiveMessage(undefined),
@@ -41,7 +47,6 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 export function SnackbarOutlet() {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { dismissSnackbar } = useSnackbar();
   const message = useContext(ActiveMessageContext);
   const isFocused = useIsFocused();
   if (!message || !isFocused) {
@@ -53,7 +58,7 @@ export function SnackbarOutlet() {
       key={message.id}
       duration={DURATION_MS}
       elevation={0}
-      onDismiss={dismissSnackbar}
+      onDismiss={message.onDismiss}
       action={
         message.onUndo && {
           label: t('common.undo'),

@@ -5,6 +5,7 @@ const MIN_TOP_OFFSET = 80;
 
 export const useStyles = createStyles(({ colors, spacing, radius }) => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: {
     flex: 1,
     justifyContent: 'flex-end',

@@ -6,6 +6,7 @@ export const common = {
   clearSearch: 'Clear search',
   close: 'Close',
   delete: 'Delete',
+  dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
   moveDown: 'Move {{name}} down',

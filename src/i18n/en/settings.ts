@@ -1,7 +1,7 @@
 export const settings = {
   dataSection: 'Your data',
   account: 'Account & Backup',
-  lastSaved: 'Last saved: {{day}} at {{time}}',
+  lastSaved: 'Last saved: {{time}}',
   neverSaved: 'Back up and move between phones',
   export: 'Export',
   exportHint: 'Excel workbook, one sheet per metric',

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getTimestampDay } from '../../../analytics/calendar';
-import { useCalendar } from '../../../hooks/useCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useTimestampFormat } from '../../../hooks/useTimestampFormat';
 import type { Settings } from '../../../models/settings';
 import { useAppNavigation } from '../../../navigation/hooks';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -12,8 +11,8 @@ export function useSettingsViewModel() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const calendar = useCalendar();
-  const { formatMetricCount, formatRelativeDay, formatTime } = useFormatter();
+  const formatTimestamp = useTimestampFormat();
+  const { formatMetricCount } = useFormatter();
   const settings = useAppSelector(selectSettings);
   const archivedCount = useAppSelector(selectArchivedMetrics).length;
   const savedAt = settings.lastServerSaveAt;
@@ -22,10 +21,7 @@ export function useSettingsViewModel() {
     settings,
     updateSettings: (changes: Partial<Settings>) => dispatch(settingsUpdated(changes)),
     backupStatus: savedAt
-      ? t('settings.lastSaved', {
-          day: formatRelativeDay(getTimestampDay(calendar, savedAt), calendar.today),
-          time: formatTime(savedAt),
-        })
+      ? t('settings.lastSaved', { time: formatTimestamp(savedAt) })
       : t('settings.neverSaved'),
     archivedCountLabel: formatMetricCount(archivedCount),
     openAccount: () => navigation.navigate('Account'),
