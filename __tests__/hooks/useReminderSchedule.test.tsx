@@ -1,10 +1,14 @@
 import { act } from '@testing-library/react-native';
+import { signIn } from '../../src/store/thunks/accountThunks';
+import { restoreFromServer, saveToServer } from '../../src/store/thunks/backupThunks';
 import { createEntry, deleteEntry } from '../../src/store/thunks/entryThunks';
 import { deleteMetric, setMetricArchived } from '../../src/store/thunks/metricThunks';
 import { buildEntry, buildMetric, TEST_NOW } from '../../test/builders';
 import { resumeApp, setAppState } from '../../test/deviceEvents';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
+import { FAKE_CREDENTIALS, FakeServer } from '../../test/fakes/FakeServer';
 import { advanceTime, renderApp, startApp } from '../../test/renderApp';
+import { loadSignedInStore } from '../../test/testStore';
 
 const WATER = buildMetric({ reminders: [{ time: '18:30' }] });
 const ENTRY_FIELDS = { timestamp: TEST_NOW, value1: 250 };
@@ -17,7 +21,9 @@ async function renderWithPermission(records = { metrics: [WATER] }) {
 }
 
 async function applyChange(store, thunk) {
-  await act(async () => store.dispatch(thunk));
+  await act(async () => {
+    store.dispatch(thunk);
+  });
   await advanceTime(1000);
 }
 
@@ -101,6 +107,18 @@ it.each([
   await applyChange(store, thunk);
 
   expect(notifications.schedule).toEqual([]);
+});
+
+it('requests the permission and schedules the reminders after a restore', async () => {
+  const server = new FakeServer();
+  const otherStore = await loadSignedInStore(server, { records: { metrics: [WATER] } });
+  await otherStore.dispatch(saveToServer());
+  const { store, services } = await renderApp({ server });
+  await applyChange(store, signIn(FAKE_CREDENTIALS));
+
+  await applyChange(store, restoreFromServer());
+
+  expect(getNextTime(services.notifications)).toBe('2026-06-30T18:30:00.000Z');
 });
 
 it('extends the schedule on resume', async () => {

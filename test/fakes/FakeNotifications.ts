@@ -8,6 +8,8 @@ export class FakeNotifications implements NotificationService {
   schedule: ScheduledNotification[] = [];
   isPermitted = false;
   grantsPermission = true;
+  /** The metric whose reminder launched the app. */
+  initialMetricId?: string;
   pressListener?: (metricId: string) => void;
   readonly openSettings = jest.fn(async () => {});
 
@@ -26,6 +28,9 @@ export class FakeNotifications implements NotificationService {
 
   subscribeToPress(listener: (metricId: string) => void): Unsubscribe {
     this.pressListener = listener;
+    if (this.initialMetricId) {
+      Promise.resolve(this.initialMetricId).then(listener);
+    }
     return () => {
       this.pressListener = undefined;
     };
