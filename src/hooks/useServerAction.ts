@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getBackupErrorMessage } from '../i18n/backupErrorMessage';
 import { useAppNavigation } from '../navigation/hooks';
@@ -22,6 +22,11 @@ export interface ServerRequest {
   send(options: RequestOptions): Promise<ActionReport | { onSheetHidden(): void }>;
 }
 
+interface ActiveRequest {
+  request: ServerRequest;
+  controller: AbortController;
+}
+
 interface Recovery {
   label: string;
   onPress(): void;
@@ -39,9 +44,13 @@ export function useServerAction() {
   const { haptics } = useDeviceServices();
   const { showSnackbar, dismissSnackbar } = useSnackbar();
   const sheet = useSheet<ActionStage>();
-  const activeController = useRef<AbortController>(undefined);
+  const [activeRequest, setActiveRequest] = useState<ActiveRequest>();
 
-  useEffect(() => () => activeController.current?.abort(), []);
+  function runRequest(request: ServerRequest) {
+    dismissSnackbar();
+    sheet.open({ type: 'running', title: request.runningTitle });
+    setActiveRequest(current => current ?? { request, controller: new AbortController() });
+  }
 
   function getRecovery(error: unknown, onRetry: () => void): Recovery | undefined {
     if (hasErrorCode(error, 'unauthorized')) {
@@ -64,17 +73,9 @@ export function useServerAction() {
     sheet.open({ type: 'failed', title, message, recovery: getRecovery(error, onRetry) });
   }
 
-  async function runRequest(request: ServerRequest) {
-    if (activeController.current) {
-      return;
-    }
-    activeController.current = new AbortController();
-    const { signal } = activeController.current;
-    const showProgress = (progress?: TransferProgress) =>
+  const sendRequest = useEffectEvent(async (request: ServerRequest, signal: AbortSignal) => {
+    const showProgress = (progress: TransferProgress) =>
       sheet.open({ type: 'running', title: request.runningTitle, progress });
-
-    dismissSnackbar();
-    showProgress();
     try {
       await waitForPaint();
       const outcome = await request.send({ signal, onProgress: showProgress });
@@ -92,11 +93,19 @@ export function useServerAction() {
         showFailure(request.failureTitle, error, () => runRequest(request));
       }
     } finally {
-      activeController.current = undefined;
+      setActiveRequest(undefined);
     }
-  }
+  });
 
-  return { sheet, runRequest, showFailure, cancelRequest: () => activeController.current?.abort() };
+  // Sending from an effect guarantees that the sheet has opened before a fast result closes it.
+  useEffect(() => {
+    if (activeRequest) {
+      sendRequest(activeRequest.request, activeRequest.controller.signal);
+      return () => activeRequest.controller.abort();
+    }
+  }, [activeRequest]);
+
+  return { sheet, runRequest, showFailure, cancelRequest: () => activeRequest?.controller.abort() };
 }
 
 export type ServerAction = ReturnType<typeof useServerAction>;
