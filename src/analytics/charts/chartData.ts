@@ -7,6 +7,7 @@ import { computeCycleChart, type CycleChartData } from './cycleChart';
 import { computeHeatmap, type HeatmapData } from './heatmap';
 import { computeHistogram, type HistogramData } from './histogram';
 import { computePie, type PieData } from './pie';
+import { MAX_MAGNITUDE } from './plotModel';
 import { getQuantity } from './quantity';
 import { computeScatter, type ScatterData } from './scatter';
 import { computeTimeChart, type TimeChartData } from './timeChart';
@@ -39,7 +40,7 @@ function findEmptyReason(
       computeSeries(history, { ...options, difference: false }).points.length > 0;
     return hasSinglePoint ? 'noDifference' : 'noEntries';
   }
-  if (!points.every(point => Number.isFinite(point.value))) {
+  if (!points.every(point => point.value >= -MAX_MAGNITUDE && point.value <= MAX_MAGNITUDE)) {
     return 'overflow';
   }
   if (options.type === 'paramValue') {

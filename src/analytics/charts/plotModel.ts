@@ -4,6 +4,9 @@ import type { DayRange } from '../day';
 import type { ScatterPoint, Trend } from '../regression';
 import type { Quantity } from './quantity';
 
+/** The largest plotted magnitude. It keeps spans, totals and rounded ticks finite. */
+export const MAX_MAGNITUDE = 1e300;
+
 export interface Extent {
   min: number;
   max: number;

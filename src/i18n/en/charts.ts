@@ -114,7 +114,7 @@ export const charts = {
     },
     zeroTotal: { message: 'Every total is 0', hint: 'There are no shares to show in this range.' },
     overflow: {
-      message: 'These totals are too large to draw',
+      message: 'These values are too large to draw',
       hint: 'Check your entries for a mistyped value.',
     },
     filteredHint: 'Choose a longer range or loosen the filters.',

@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy';
 import { MAX_RATING, MIN_RATING } from '../../../models/limits';
 import { SECONDS_PER_HOUR, SECONDS_PER_MINUTE } from '../../../utils/time';
 import { isNearlyEqual } from '../../tolerance';
-import type { Extent } from '../plotModel';
+import { MAX_MAGNITUDE, type Extent } from '../plotModel';
 import type { Quantity } from '../quantity';
 
 /** An axis extent with its ticks in ascending order. */
@@ -21,8 +21,6 @@ const RATING_TICKS = [MIN_RATING, (MIN_RATING + MAX_RATING) / 2, MAX_RATING];
 /** An extent narrower than this fraction of its magnitude is drawn as one value. */
 const MIN_RELATIVE_SPAN = 1e-8;
 const SINGLE_VALUE_PADDING = 0.02;
-/** Keeps spans and rounded ticks finite. */
-const MAX_MAGNITUDE = 1e300;
 /** Absorbs the float error of value / step. */
 const STEP_TOLERANCE = 1e-6;
 const TICK_PRECISION = 14;
@@ -35,8 +33,11 @@ export function normalizeExtent(extent: Extent, { type }: Quantity): Extent {
   if (isNearlyEqual(magnitude, 0)) {
     return { min: 0, max: type === 'duration' ? SECONDS_PER_MINUTE : 1 };
   }
-  const isSingleValue = max - min < magnitude * MIN_RELATIVE_SPAN;
-  const padding = isSingleValue ? magnitude * SINGLE_VALUE_PADDING : 0;
+  if (max - min >= magnitude * MIN_RELATIVE_SPAN) {
+    return { min, max };
+  }
+  const relativePadding = magnitude * SINGLE_VALUE_PADDING;
+  const padding = Number.isInteger(max) ? Math.ceil(relativePadding) : relativePadding;
   return { min: min - padding, max: max + padding };
 }
 

@@ -30,9 +30,8 @@ function formatChangeCaption({ formatter }: ChartContext, { series, plot }: Time
 function formatAverage(context: ChartContext, { series, period, plot }: TimeChartData): ValueParts {
   const average = roundAverage(computeSeriesAverage(series) ?? 0);
   const parts = formatQuantityParts(context.formatter, average, getAverageQuantity(plot.scales[0]));
-  const isRate = context.options.aggregate === 'sum' || context.options.difference;
   const caption =
-    period && isRate
+    period && context.options.aggregate === 'sum'
       ? i18n.t('charts.headline.periodAverage', { period: i18n.t(`common.perPeriod.${period}`) })
       : i18n.t('charts.headline.average');
   return appendCaption(addSign(context, average, parts), caption);

@@ -3,8 +3,6 @@ import { Keyboard, useWindowDimensions } from 'react-native';
 
 const PLOT_HEIGHTS = { short: 112, tall: 144 };
 const MIN_TALL_WINDOW_HEIGHT = 720;
-/** Below this height, the plot and the keyboard would leave no room for the focused field. */
-const MIN_WINDOW_HEIGHT_WITH_KEYBOARD = 1000;
 
 export function usePreviewSize() {
   const { height } = useWindowDimensions();
@@ -22,6 +20,7 @@ export function usePreviewSize() {
 
   return {
     plotHeight: height < MIN_TALL_WINDOW_HEIGHT ? PLOT_HEIGHTS.short : PLOT_HEIGHTS.tall,
-    isCollapsed: isKeyboardVisible && height < MIN_WINDOW_HEIGHT_WITH_KEYBOARD,
+    // The plot and the keyboard together leave no room for the focused field.
+    isCollapsed: isKeyboardVisible,
   };
 }

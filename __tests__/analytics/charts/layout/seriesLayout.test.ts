@@ -1,0 +1,120 @@
+import times from 'lodash/times';
+import {
+  computeSeriesLayout,
+  findNearestSeriesPoint,
+} from '../../../../src/analytics/charts/layout/seriesLayout';
+import type { PlotLayer, SeriesPlotModel } from '../../../../src/analytics/charts/plotModel';
+import {
+  assignRecentDates,
+  buildChartData,
+  buildViewport,
+  listTexts,
+  listValues,
+} from '../../../../test/chartData';
+
+const viewport = buildViewport();
+
+function buildLayer(values: number[], overrides?: Partial<PlotLayer>): PlotLayer {
+  const points = values.map((value, index) => ({ start: index, end: index + 1, value }));
+  return { points, mark: 'bar', scaleIndex: 0, ...overrides };
+}
+
+function computeLayout(layers: PlotLayer[], overrides?: Partial<SeriesPlotModel>) {
+  const quantity = { type: 'number' } as const;
+  const xAxis = { type: 'value', quantity, min: 0, max: layers[0].points.length } as const;
+  const scales = times(layers[layers.length - 1].scaleIndex + 1, () => quantity);
+  return computeSeriesLayout({ xAxis, scales, layers, ...overrides }, viewport);
+}
+
+describe('computeSeriesLayout', () => {
+  it('starts bars at 0', () => {
+    const { frame } = computeLayout([buildLayer([78, 80])]);
+    expect(listTexts(frame.yLabels)).toEqual(['0', '40', '80']);
+  });
+
+  it('fits the axis of a line to its values and the goal', () => {
+    const { frame } = computeLayout([buildLayer([78, 80], { mark: 'line' })], { goalValue: 77 });
+    expect(listTexts(frame.yLabels)).toEqual(['77', '78', '79', '80']);
+  });
+
+  it('draws a negative bar below the baseline', () => {
+    const { frame, layers } = computeLayout([buildLayer([-5, 5])]);
+    const baseY = frame.yScales[0](0);
+    expect(layers[0].marks.map(mark => Math.sign(mark.y - baseY))).toEqual([1, -1]);
+  });
+
+  it('gives the first of two scales the left axis', () => {
+    const { frame } = computeLayout([buildLayer([2]), buildLayer([600], { scaleIndex: 1 })]);
+    const leftLabels = frame.yLabels.filter(label => label.x < frame.area.left);
+    expect(listTexts(leftLabels)).toEqual(['0', '1', '2']);
+  });
+
+  it('labels no axis of three scales', () => {
+    const { frame } = computeLayout(times(3, scaleIndex => buildLayer([5], { scaleIndex })));
+    expect(frame.yLabels).toEqual([]);
+  });
+
+  it('puts the bars of two layers side by side', () => {
+    const { layers } = computeLayout([buildLayer([1]), buildLayer([2])]);
+    expect(layers[1].marks[0].x - layers[0].marks[0].x).toBe(44);
+  });
+
+  it('labels a mirrored layer without a repeated label or a minus sign', () => {
+    const { frame } = computeLayout([buildLayer([28]), buildLayer([20], { isMirrored: true })]);
+    expect(listTexts(frame.yLabels)).toEqual(['0', '30', '↓30']);
+  });
+
+  it('draws a week that the range cuts as a partial bar', () => {
+    const { plot } = buildChartData(
+      'time',
+      { grouping: 'week', range: 'all' },
+      { valuesByDate: assignRecentDates(times(9, () => 1)), settings: { weekStart: 1 } },
+    );
+    const [{ marks, shapes }] = computeSeriesLayout(plot, viewport).layers;
+    expect(shapes).toMatchObject({ barsPath: marks[0].barPath, partialBarsPath: marks[1].barPath });
+  });
+
+  it.each([
+    [0, 'Sun Mon Tue Wed Thu Fri Sat'],
+    [6, 'Sat Sun Mon Tue Wed Thu Fri'],
+  ])('orders weekdays from weekStart=%d', (weekStart, expectedLabels) => {
+    const history = { entries: [{ value1: 1 }], settings: { weekStart } };
+    const { plot } = buildChartData('cycle', { type: 'days' }, history);
+    const { frame } = computeSeriesLayout(plot, viewport);
+    expect(listTexts(frame.xLabels).join(' ')).toBe(expectedLabels);
+  });
+
+  it('truncates a category label that is wider than its slot', () => {
+    const xAxis = { type: 'category' as const, labels: ['Days with a very long name', 'Other'] };
+    const { frame } = computeLayout([buildLayer([1, 2])], { xAxis });
+    expect(listTexts(frame.xLabels)).toEqual([expect.stringMatching(/^Days with.*…$/), 'Other']);
+  });
+
+  describe.each(['line', 'bar'] as const)('with 20,000 points as a %s', mark => {
+    const values = times(20000, index => 100 + (index % 7));
+    values[4321] = 900;
+    values[17001] = -300;
+
+    it('draws fewer than two marks for each point of width', () => {
+      const { layers } = computeLayout([buildLayer(values, { mark })]);
+      expect(layers[0].marks.length).toBeLessThan(2 * viewport.width);
+    });
+
+    it('keeps the peaks', () => {
+      const { layers } = computeLayout([buildLayer(values, { mark })]);
+      const drawnValues = listValues(layers[0].marks.map(({ point }) => point));
+      expect(drawnValues).toEqual(expect.arrayContaining([900, -300]));
+    });
+  });
+});
+
+describe('findNearestSeriesPoint', () => {
+  it.each([
+    [-50, 10],
+    [130, 20],
+    [900, 30],
+  ])('at x=%d returns the point with value %d', (x, expectedValue) => {
+    const layout = computeLayout([buildLayer([10, 20, 30])]);
+    expect(findNearestSeriesPoint(layout, x)?.value).toBe(expectedValue);
+  });
+});
