@@ -9,8 +9,8 @@ import { advanceTime, openScreen, renderApp } from './renderApp';
 /** Longer than the preview's throttle interval and a sheet's animation. */
 export const UPDATE_DELAY_MS = 500;
 
-/** Starts the app with one metric and its charts, and opens its Metric Detail. */
-export async function renderCharts(
+/** Starts the app with one metric and its charts. */
+async function renderAppWithCharts(
   charts: Partial<ChartOptions>[],
   historyOptions: HistoryOptions = {},
 ) {
@@ -20,7 +20,6 @@ export async function renderCharts(
   );
   const records = { metrics: [metric], entries: [...entries], chartConfigs };
   const app = await renderApp({ records });
-  await openScreen('MetricDetail', { metricId: metric.id });
 
   async function pressControl(role: string, name: string | RegExp) {
     await app.user.press(screen.getByRole(role, { name }));
@@ -31,12 +30,16 @@ export async function renderCharts(
   return { ...app, metric, pressControl, listStoredCharts };
 }
 
-export async function renderChartSettings(
-  chart: Partial<ChartOptions>,
-  historyOptions?: HistoryOptions,
-) {
-  const app = await renderCharts([chart], historyOptions);
-  await app.pressControl('button', /^Chart settings/);
+export async function renderCharts(charts: Partial<ChartOptions>[], history?: HistoryOptions) {
+  const app = await renderAppWithCharts(charts, history);
+  await openScreen('MetricDetail', { metricId: app.metric.id });
+  return app;
+}
+
+export async function renderChartSettings(chart: Partial<ChartOptions>, history?: HistoryOptions) {
+  const app = await renderAppWithCharts([chart], history);
+  const [{ id: chartId }] = app.listStoredCharts();
+  await openScreen('ChartSettings', { metricId: app.metric.id, chartId });
   return app;
 }
 

@@ -50,7 +50,8 @@ const SCENARIOS: Record<string, ChartScenario & { options?: Partial<ChartOptions
     options: { range: 'all' },
     createValues(random, index) {
       const value1 = round(random.nextGaussian(1500 + 500 * Math.sin(index / 320), 200));
-      return { value1: index === 9000 ? 5000 : value1, value2: random.nextGaussian(value1, 300) };
+      const value2 = round(random.nextGaussian(value1, 200));
+      return { value1: index === 9000 ? 5000 : value1, value2 };
     },
   },
   equal: { ...DAILY, metric: TWO_NUMBERS, createValues: () => ({ value1: 3, value2: 3 }) },

@@ -25,7 +25,9 @@ describe('findAggregateRestriction', () => {
     ['number', { type: 'pie' }, 'sharesNeedSum'],
     ['boolean', { type: 'bar' }, undefined],
   ] as const)('for kind %s and %j returns %s', (kind, options, expected) => {
-    expect(findAggregateRestriction(buildMetric({ kind }), buildChartConfig(options))).toBe(expected);
+    expect(findAggregateRestriction(buildMetric({ kind }), buildChartConfig(options))).toBe(
+      expected,
+    );
   });
 });
 

@@ -17,7 +17,10 @@ describe('line and bar data', () => {
     const { plot } = buildChartData(
       'time',
       { range: 'all', valueField: 2 },
-      { metric: { value2Kind: 'number', value2Unit: 'kcal' }, entries: [{ value1: 5, value2: 310 }] },
+      {
+        metric: { value2Kind: 'number', value2Unit: 'kcal' },
+        entries: [{ value1: 5, value2: 310 }],
+      },
     );
     expect(listValues(plot.layers[0].points)).toEqual([310]);
     expect(plot.scales).toEqual([{ type: 'number', unit: 'kcal' }]);

@@ -55,7 +55,9 @@ describe('MetricChartList', () => {
 
   it('redraws a chart when an entry is added', async () => {
     const { store, metric } = await renderCharts([{ type: 'bar' }], history);
-    await act(async () => store.dispatch(createEntry(metric.id, { timestamp: TEST_NOW, value1: 2 })));
+    await act(async () =>
+      store.dispatch(createEntry(metric.id, { timestamp: TEST_NOW, value1: 2 })),
+    );
     expect(screen.getByRole('img', { name: 'Bar chart. Today: 7.' })).toBeOnTheScreen();
   });
 

@@ -16,8 +16,7 @@ describe('Chart Settings options', () => {
     const valuesByDate = assignRecentDates([1, 2, 3]);
     const { pressControl } = await renderChartSettings({ type: 'line' }, { valuesByDate });
     await pressControl('switch', /^Accumulate/);
-    await pressControl('button', 'Save chart');
-    expect(screen.getByRole('img', { name: / chart/ })).toHaveAccessibleName(
+    expect(getPreviewPlot()).toHaveAccessibleName(
       'Line chart. Sun 28 Jun: 1; Yesterday: 3; Today: 6.',
     );
   });

@@ -8,12 +8,13 @@ export const PARTIAL_BAR_OPACITY = 0.45;
 /** Heatmap shades 1 to 5. */
 export const SHADE_OPACITIES = [0.26, 0.44, 0.62, 0.8, 1];
 
-const { indigo, amber, teal, red, blue, lime, pink, orange } = METRIC_COLOURS;
+const { red, orange, amber, lime, green, teal, blue, indigo, violet, pink } = METRIC_COLOURS;
+const COLORS_BY_HUE: string[] = [red, orange, amber, lime, green, teal, blue, indigo, violet, pink];
+/** Coprime with the number of colours, so that none repeats. */
+const HUE_STRIDE = 3;
 
-/** Neighbours differ in hue. */
-const SLICE_COLORS = [indigo, amber, teal, red, blue, orange, lime, pink];
-
-/** The first slice has the metric's colour, and no two named slices have the same one. */
+/** The first slice has the metric's colour, and adjacent slices differ in hue. */
 export function getSliceColor(metricColor: string, index: number): string {
-  return [metricColor, ...SLICE_COLORS.filter(color => color !== metricColor)][index];
+  const hueIndex = COLORS_BY_HUE.indexOf(metricColor) + index * HUE_STRIDE;
+  return index === 0 ? metricColor : COLORS_BY_HUE[hueIndex % COLORS_BY_HUE.length];
 }

@@ -89,6 +89,7 @@ export const charts = {
     xAxis: '→ {{name}}',
     yAxis: '↑ {{name}}',
   },
+  signedInterval: '{{from}} to {{to}}',
   magnitude: { e3: 'k', e6: 'M', e9: 'B', e12: 'T' },
   summary: {
     list: '{{type}} chart. {{items}}.',

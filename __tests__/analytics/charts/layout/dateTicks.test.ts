@@ -66,11 +66,16 @@ describe('computeDateTicks', () => {
   it('has at least one label and never repeats one', () => {
     const dayCount = fc.oneof(fc.integer({ min: 1, max: 800 }), fc.integer({ min: 1, max: 40000 }));
     fc.assert(
-      fc.property(dayCount, fc.constantFrom(...PERIODS), fc.nat(400), (count, period, endOffset) => {
-        const texts = listTexts(listTicks(count, period, { endOffset }));
-        expect(texts).not.toHaveLength(0);
-        expect(new Set(texts).size).toBe(texts.length);
-      }),
+      fc.property(
+        dayCount,
+        fc.constantFrom(...PERIODS),
+        fc.nat(400),
+        (count, period, endOffset) => {
+          const texts = listTexts(listTicks(count, period, { endOffset }));
+          expect(texts).not.toHaveLength(0);
+          expect(new Set(texts).size).toBe(texts.length);
+        },
+      ),
       { seed: 1, numRuns: 1000 },
     );
   });

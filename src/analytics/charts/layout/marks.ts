@@ -45,14 +45,16 @@ export interface BarSlot {
   count: number;
   /** The fraction of a point's interval that its bars cover together. */
   fillRatio: number;
+  /** A decimated bar is wider, so that the omitted bars leave no gaps. */
+  isDecimated: boolean;
 }
 
-const BAR_WIDTH = { min: 1, max: 44, maxForEntry: 8 };
+const BAR_WIDTH = { min: 1, minDecimated: 2.5, max: 44, maxForEntry: 8 };
 /** Keeps a small non-zero value visible. */
 const MIN_BAR_HEIGHT = 1.5;
 const MAX_BAR_RADIUS = 4;
 const MIN_ROUNDED_BAR_WIDTH = 3;
-const DOT_RADIUS = 3.5;
+const DOT_RADIUS = 4.25;
 const MIN_DOT_SPACING = 14;
 const MIN_REGULAR_LINE_SPACING = 2.5;
 
@@ -77,11 +79,12 @@ export function computeBarLayout<Point extends PlotPoint>(
   const baseY = scaleY(0);
   // An entry has no interval, so its bar takes half of the average spacing.
   const entryWidth = Math.min((area.right - area.left) / points.length / 2, BAR_WIDTH.maxForEntry);
+  const minWidth = slot.isDecimated ? BAR_WIDTH.minDecimated : BAR_WIDTH.min;
   const marks = points.map(point => {
     const intervalWidth =
       point.end > point.start ? scaleX(point.end) - scaleX(point.start) : entryWidth;
     const slotWidth = (intervalWidth * slot.fillRatio) / slot.count;
-    const width = clamp(slotWidth, BAR_WIDTH.min, BAR_WIDTH.max);
+    const width = clamp(slotWidth, minWidth, BAR_WIDTH.max);
     const offset = (slot.index - (slot.count - 1) / 2) * Math.min(slotWidth, width);
     const x = scaleX(getPointCenter(point)) + offset;
     const y = scaleY(point.value);

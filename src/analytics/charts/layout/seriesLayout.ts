@@ -45,6 +45,7 @@ export function computeSeriesLayout<Point extends PlotPoint>(
     return computeBarLayout(layer.points, scales, {
       index: siblings.indexOf(layer),
       count: siblings.length,
+      isDecimated: layer.points !== model.layers[index].points,
       fillRatio: xAxis.type === 'value' ? BAR_FILL_RATIOS.adjacent : BAR_FILL_RATIOS.separate,
     });
   });

@@ -25,6 +25,11 @@ const SINGLE_VALUE_PADDING = 0.02;
 const STEP_TOLERANCE = 1e-6;
 const TICK_PRECISION = 14;
 
+/** Returns 0.3 for 3 * 0.1. */
+export function removeFloatError(value: number): number {
+  return Number(value.toPrecision(TICK_PRECISION));
+}
+
 /** Returns a finite extent with min < max. */
 export function normalizeExtent(extent: Extent, { type }: Quantity): Extent {
   const min = clamp(extent.min, -MAX_MAGNITUDE, MAX_MAGNITUDE);
@@ -82,9 +87,7 @@ export function listTickSteps(
 }
 
 function listMultiples(step: number, firstIndex: number, lastIndex: number): number[] {
-  return range(firstIndex, lastIndex + 1, 1).map(index =>
-    Number((index * step).toPrecision(TICK_PRECISION)),
-  );
+  return range(firstIndex, lastIndex + 1, 1).map(index => removeFloatError(index * step));
 }
 
 /** Returns the multiples of step that lie within the extent. */
@@ -115,7 +118,7 @@ export function computeValueTicks(dataExtent: Extent, quantity: Quantity): Value
     .filter(({ tickCount }) => tickCount <= MAX_TICK_COUNT);
   const [best] = sortBy(candidates, [
     ({ tickCount }) => tickCount < PREFERRED_MIN_TICK_COUNT,
-    ({ tickCount, step }) => Number(((tickCount - 1) * step).toPrecision(TICK_PRECISION)),
+    ({ tickCount, step }) => removeFloatError((tickCount - 1) * step),
   ]);
   const values = listMultiples(best.step, best.firstIndex, best.lastIndex);
   return { min: values[0], max: values[values.length - 1], values };

@@ -4,7 +4,7 @@ import type { YAxis } from './frame';
 import { computeValueTicks } from './valueTicks';
 import type { AxisFormatter } from './viewport';
 
-const MAX_LABELLED_AXIS_COUNT = 2;
+export const MAX_LABELLED_AXIS_COUNT = 2;
 /** Marks a mirrored value, which a minus sign would misstate. */
 const MIRRORED_LABEL_PREFIX = '↓';
 

@@ -16,10 +16,11 @@ export function useViewport(height = DEFAULT_PLOT_HEIGHT, margin = 0) {
   const { spacing, borderWidth } = useTheme();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const formatter = useFormatter();
-  const [measuredWidth, setMeasuredWidth] = useState<number>();
+  const [measurement, setMeasurement] = useState<{ width: number; windowWidth: number }>();
 
   const cardInset = 2 * spacing.lg + borderWidth;
-  const width = measuredWidth ?? Math.floor(windowWidth - 2 * (cardInset - margin));
+  const estimatedWidth = Math.floor(windowWidth - 2 * (cardInset - margin));
+  const width = measurement?.windowWidth === windowWidth ? measurement.width : estimatedWidth;
   const fontSize = textVariants.caption.fontSize * Math.min(fontScale, maxFontScales.controlSmall);
   const viewport = useMemo<Viewport>(
     () => ({ width, height, fontSize, formatter: createAxisFormatter(formatter) }),
@@ -27,9 +28,10 @@ export function useViewport(height = DEFAULT_PLOT_HEIGHT, margin = 0) {
   );
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const measuredWidth = Math.floor(layout.width);
     // A screen that is covered by another can report a width of 0.
-    if (layout.width > 0) {
-      setMeasuredWidth(Math.floor(layout.width));
+    if (measuredWidth > 0 && measuredWidth !== width) {
+      setMeasurement({ width: measuredWidth, windowWidth });
     }
   }
 

@@ -52,7 +52,7 @@ export function buildCycleChartText(
   context: ChartContext,
   data: CycleChartData,
 ): ChartText<SeriesPoint> {
-  const { type, grouping } = context.options;
+  const { type, grouping, difference } = context.options;
   const { points } = data.plot.layers[0];
 
   /** selectedPoint can belong to the mirrored series, in a group that has no plotted average. */
@@ -67,8 +67,10 @@ export function buildCycleChartText(
     };
   }
 
+  // With only negative totals, the 0 of a group without entries would be the highest.
+  const candidates = points.filter(point => point.entryCount > 0 || difference);
   const peak = findPeak(
-    points,
+    candidates,
     isFrequencyType(type)
       ? i18n.t('charts.headline.mostEntries')
       : i18n.t('charts.headline.highest', { measure: formatMeasure(context) }),

@@ -6,8 +6,11 @@ import { formatPointLabel } from './pointText';
 import { appendCaption, formatIntervalParts, formatQuantityParts } from './quantityText';
 import { findPeak, formatSummary } from './summaryText';
 
+const MIN_PERCENT = 0.1;
+
 export interface PieText extends ChartText<PieSlice> {
   total: ValueParts;
+  /** Omits the unit, which the headline shows. */
   formatLabel(slice: PieSlice): string;
   formatShare(slice: PieSlice): string;
 }
@@ -26,13 +29,19 @@ export function buildPieText(context: ChartContext, data: PieData): PieText {
     }
   }
 
-  const formatLabel = (slice: PieSlice) => joinValueParts(formatLabelParts(slice));
-  const formatShare = (slice: PieSlice) =>
-    formatter.formatPercent((slice.value / data.total) * 100);
+  function formatShare(slice: PieSlice): string {
+    const percent = (slice.value / data.total) * 100;
+    return percent < MIN_PERCENT
+      ? `<${formatter.formatPercent(MIN_PERCENT)}`
+      : formatter.formatPercent(percent);
+  }
 
   function formatReadout(slice: PieSlice): Readout {
     const value = formatQuantityParts(formatter, slice.value, data.sliceQuantity);
-    return { title: formatLabel(slice), headline: appendCaption(value, `· ${formatShare(slice)}`) };
+    return {
+      title: joinValueParts(formatLabelParts(slice)),
+      headline: appendCaption(value, `· ${formatShare(slice)}`),
+    };
   }
 
   const peak = findPeak(
@@ -44,7 +53,7 @@ export function buildPieText(context: ChartContext, data: PieData): PieText {
     summary: formatSummary(context, data.slices, formatReadout),
     total: formatQuantityParts(formatter, data.total, data.sliceQuantity),
     formatReadout,
-    formatLabel,
+    formatLabel: slice => formatLabelParts(slice).figure,
     formatShare,
   };
 }

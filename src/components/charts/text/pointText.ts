@@ -1,7 +1,7 @@
+import { getTimestampDay } from '../../../analytics/calendar';
 import type { Quantity } from '../../../analytics/charts/quantity';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { isNearlyEqual } from '../../../analytics/tolerance';
-import { getTimestampDay } from '../../../analytics/calendar';
 import type { ValueParts } from '../../../i18n/valueFormatter';
 import type { Grouping } from '../../../models/chartConfig';
 import type { Entry } from '../../../models/entry';

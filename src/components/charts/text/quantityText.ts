@@ -4,11 +4,15 @@ import type { Quantity } from '../../../analytics/charts/quantity';
 import { isNearlyEqual } from '../../../analytics/tolerance';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
-import { getFractionDigits } from '../../../i18n/numberFormatter';
 import { joinValueParts, type ValueParts } from '../../../i18n/valueFormatter';
+import { createAxisFormatter } from './axisFormatter';
+import { formatNumberLabels } from './numberLabels';
 
 /** The bounds of an interval are rounded to this many significant digits of its width. */
 const INTERVAL_SIGNIFICANT_DIGITS = 2;
+/** A number from this magnitude is abbreviated: "565.9T". */
+const MIN_ABBREVIATED_MAGNITUDE = 1e10;
+const ABBREVIATED_SIGNIFICANT_DIGITS = 4;
 
 export function formatQuantityParts(
   formatter: Formatter,
@@ -17,6 +21,10 @@ export function formatQuantityParts(
 ): ValueParts {
   // 0.1 + 0.2 - 0.3 must read 0, not 0.000000000000000056.
   const value = isNearlyEqual(rawValue, 0) ? 0 : rawValue;
+  if (type === 'number' && Math.abs(value) >= MIN_ABBREVIATED_MAGNITUDE) {
+    const roundedValue = Number(value.toPrecision(ABBREVIATED_SIGNIFICANT_DIGITS));
+    return { figure: formatNumberLabels(formatter, [roundedValue])[0], unit };
+  }
   switch (type) {
     case 'boolean':
       return formatter.formatValueParts(value, { kind: type });
@@ -58,12 +66,14 @@ export function formatIntervalParts(
   if (min === max) {
     return formatExactParts(formatter, min, quantity);
   }
-  const digitCount = getFractionDigits(max - min, INTERVAL_SIGNIFICANT_DIGITS);
-  const [minParts, maxParts] = [min, max].map(bound =>
-    formatExactParts(formatter, round(bound, digitCount), quantity),
-  );
-  const separator = min < 0 ? ' … ' : '–';
-  return { figure: minParts.figure + separator + maxParts.figure, unit: maxParts.unit };
+  const precision = INTERVAL_SIGNIFICANT_DIGITS - 1 - Math.floor(Math.log10(max - min));
+  const isDecimal = quantity.type !== 'duration' && quantity.type !== 'boolean';
+  const bounds = [min, max].map(bound => (isDecimal ? round(bound, precision) : bound));
+  const [from, to] = createAxisFormatter(formatter).formatValueLabels(bounds, quantity);
+  return {
+    figure: min < 0 ? i18n.t('charts.signedInterval', { from, to }) : `${from}–${to}`,
+    unit: formatQuantityParts(formatter, max, quantity).unit,
+  };
 }
 
 /** An average of true and false values is a share. */

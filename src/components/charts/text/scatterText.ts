@@ -1,13 +1,18 @@
 import { computeExtent } from '../../../analytics/charts/plotModel';
+import { ENTRY_COUNT } from '../../../analytics/charts/quantity';
 import type { EntryPair, ScatterData } from '../../../analytics/charts/scatter';
+import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
 import { formatValue2Name, joinValueParts, type ValueParts } from '../../../i18n/valueFormatter';
-import { ENTRY_COUNT } from '../../../analytics/charts/quantity';
 import type { ChartContext, ChartText } from './chartContext';
 import { formatEntryLabel } from './pointText';
 import { appendCaption, formatIntervalParts, formatQuantityParts } from './quantityText';
 
 const CORRELATION_FRACTION_DIGITS = 2;
+
+export function formatCorrelation({ formatNumber }: Formatter, correlation: number): string {
+  return formatNumber(correlation, CORRELATION_FRACTION_DIGITS, CORRELATION_FRACTION_DIGITS);
+}
 
 function formatHeadline({ formatter }: ChartContext, { plot }: ScatterData): ValueParts {
   const { trend, points } = plot;
@@ -15,7 +20,7 @@ function formatHeadline({ formatter }: ChartContext, { plot }: ScatterData): Val
     return formatQuantityParts(formatter, points.length, ENTRY_COUNT);
   }
   return {
-    figure: formatter.formatNumber(trend.correlation, CORRELATION_FRACTION_DIGITS),
+    figure: formatCorrelation(formatter, trend.correlation),
     unit: i18n.t('charts.headline.correlation', {
       entryCount: formatter.formatEntryCount(points.length),
     }),

@@ -1,5 +1,7 @@
+import clamp from 'lodash/clamp';
 import { useMemo } from 'react';
 import { View } from 'react-native';
+import { estimateMaxTextWidth, type Viewport } from '../../../analytics/charts/layout/viewport';
 import type { PieData } from '../../../analytics/charts/pie';
 import { Typography } from '../../Typography';
 import { ChartCard } from '../ChartCard';
@@ -12,17 +14,31 @@ import { useStyles } from '../styles/PieChart.styles';
 import { buildPieText } from '../text/pieText';
 import type { ChartProps } from './chartProps';
 
-/** The legend gets the rest of the card's width. */
-const DONUT_WIDTH_RATIO = 0.44;
+const MIN_DIAMETER = 92;
+const MAX_WIDTH_RATIO = 0.46;
+/** The width of a legend row without its label: the symbol, the share and the gaps. */
+const LEGEND_BASE_WIDTH = 76;
+
+/** The donut takes the width that the legend's longest label leaves. */
+function computeDiameter(labels: string[], { width, height, fontSize }: Viewport): number {
+  const freeWidth = width - LEGEND_BASE_WIDTH - estimateMaxTextWidth(labels, fontSize);
+  return Math.floor(clamp(freeWidth, MIN_DIAMETER, Math.min(height, width * MAX_WIDTH_RATIO)));
+}
+
+function listSliceColors({ slices, binQuantity }: PieData, metricColor: string): string[] {
+  return slices.map((slice, index) => {
+    const isFalse = binQuantity.type === 'boolean' && slice.type === 'bin' && slice.bin.min === 0;
+    return slice.type === 'other' || isFalse ? NEUTRAL_COLOR : getSliceColor(metricColor, index);
+  });
+}
 
 export function PieChart({ data, context, card, plotHeight }: ChartProps<PieData>) {
   const styles = useStyles();
   const { viewport, onLayout } = useViewport(plotHeight);
   const text = useMemo(() => buildPieText(context, data), [context, data]);
   const { cardProps, plotProps } = useReadout(text);
-  const colors = data.slices.map((slice, index) =>
-    slice.type === 'other' ? NEUTRAL_COLOR : getSliceColor(context.metric.colour, index),
-  );
+  const colors = listSliceColors(data, context.metric.colour);
+  const labels = data.slices.map(text.formatLabel);
   return (
     <ChartCard {...card} {...cardProps}>
       <View onLayout={onLayout} style={styles.row}>
@@ -31,7 +47,7 @@ export function PieChart({ data, context, card, plotHeight }: ChartProps<PieData
           slices={data.slices}
           colors={colors}
           total={text.total}
-          diameter={Math.floor(Math.min(viewport.height, viewport.width * DONUT_WIDTH_RATIO))}
+          diameter={computeDiameter(labels, viewport)}
         />
         <View style={styles.legend}>
           {data.slices.map((slice, index) => {
@@ -40,7 +56,7 @@ export function PieChart({ data, context, card, plotHeight }: ChartProps<PieData
               <View key={index} style={styles.legendRow}>
                 <LegendSymbol color={colors[index]} />
                 <Typography variant="controlSmall" weight={weight} style={styles.legendLabel}>
-                  {text.formatLabel(slice)}
+                  {labels[index]}
                 </Typography>
                 <Typography variant="controlSmall" weight={weight} color="textSecondary">
                   {text.formatShare(slice)}
