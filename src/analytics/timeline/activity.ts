@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
 import type { Metric } from '../../models/metric';
 import { countDays, type DayIndex, type DayRange } from '../day';
@@ -12,12 +13,12 @@ export interface MetricActivity {
 
 export interface DayActivity {
   day: DayIndex;
-  /** The metrics that have an entry on day. */
+  /** The metrics that have an entry on day. The rarest come first, since they distinguish it. */
   metrics: Metric[];
 }
 
 export interface Activity {
-  /** Only the metrics that have an entry in the range. */
+  /** Only the metrics that have an entry in the range, in the order of the histories. */
   byMetric: MetricActivity[];
   /** Every day of the range, oldest first. */
   byDay: DayActivity[];
@@ -32,16 +33,16 @@ function computeMetricActivity(history: MetricHistory, range: DayRange): MetricA
   return activity;
 }
 
-/** Metrics keep the order of histories. */
 export function computeActivity(histories: MetricHistory[], range: DayRange): Activity {
   const byMetric = histories
     .map(history => computeMetricActivity(history, range))
     .filter(({ entryCount }) => entryCount > 0);
+  const rarestFirst = sortBy(byMetric, ({ days }) => days.size);
   const byDay = times(countDays(range), offset => {
     const day = range.firstDay + offset;
     return {
       day,
-      metrics: byMetric.filter(({ days }) => days.has(day)).map(({ metric }) => metric),
+      metrics: rarestFirst.filter(({ days }) => days.has(day)).map(({ metric }) => metric),
     };
   });
   return { byMetric, byDay };

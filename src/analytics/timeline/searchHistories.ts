@@ -6,6 +6,10 @@ import type { MetricHistory } from '../history';
 
 const ENTRIES_PER_STEP = 100;
 
+export function listSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(/\s+/);
+}
+
 function hasTermsInNote({ note }: Entry, terms: string[]): boolean {
   if (note === undefined) {
     return false;
@@ -29,7 +33,7 @@ export function* searchHistories(
   histories: MetricHistory[],
   query: string,
 ): Steps<MetricHistory[]> {
-  const terms = normalizeSearchText(query).split(/\s+/);
+  const terms = listSearchTerms(query);
   const results: MetricHistory[] = [];
   for (const history of histories) {
     const name = normalizeSearchText(history.metric.name);

@@ -8,16 +8,22 @@ import { Icon } from '../Icon';
 import { MetricBadge } from '../MetricBadge';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { Typography } from '../Typography';
+import { EntryNote } from './EntryNote';
 import { useStyles } from './styles/EntryRow.styles';
 
-interface EntryRowProps extends Omit<TouchableProps, 'children'> {
-  entry: Entry;
-  metric: Metric;
+export interface EntryRowOptions {
   /** Leads with the metric's badge and name instead of the time. */
   showsMetric?: boolean;
+  /** The words to highlight in the note. */
+  searchQuery?: string;
 }
 
-export function EntryRow({ entry, metric, showsMetric, ...touchableProps }: EntryRowProps) {
+interface EntryRowProps extends EntryRowOptions, Omit<TouchableProps, 'children'> {
+  entry: Entry;
+  metric: Metric;
+}
+
+export function EntryRow({ entry, metric, showsMetric, searchQuery, ...touchableProps }: EntryRowProps) {
   const styles = useStyles();
   const { formatEntryParts, formatTime } = useFormatter();
   const parts = formatEntryParts(entry, metric);
@@ -53,11 +59,7 @@ export function EntryRow({ entry, metric, showsMetric, ...touchableProps }: Entr
             </Typography>
           )}
         </View>
-        {entry.note !== undefined && (
-          <Typography variant="bodySmall" color="textOnVariant" numberOfLines={4}>
-            {entry.note}
-          </Typography>
-        )}
+        {entry.note !== undefined && <EntryNote note={entry.note} searchQuery={searchQuery} />}
       </View>
     </Touchable>
   );

@@ -7,7 +7,7 @@ import type { Metric } from '../../models/metric';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
-import { EntryRow } from './EntryRow';
+import { EntryRow, type EntryRowOptions } from './EntryRow';
 import { useStyles } from './styles/SwipeableEntryRow.styles';
 
 const ACTIONS = [
@@ -15,10 +15,9 @@ const ACTIONS = [
   { name: 'delete', icon: 'trash-can-outline' },
 ] as const;
 
-interface SwipeableEntryRowProps {
+interface SwipeableEntryRowProps extends EntryRowOptions {
   entry: Entry;
   metric: Metric;
-  showsMetric?: boolean;
   /** Shared by the rows of a list, so that opening one closes the other. */
   openRowRef: RefObject<SwipeableMethods | null>;
   onEdit(entry: Entry): void;
@@ -28,10 +27,10 @@ interface SwipeableEntryRowProps {
 export const SwipeableEntryRow = memo(function SwipeableEntryRowContent({
   entry,
   metric,
-  showsMetric,
   openRowRef,
   onEdit,
   onDelete,
+  ...rowOptions
 }: SwipeableEntryRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -88,7 +87,7 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRowContent({
       <EntryRow
         entry={entry}
         metric={metric}
-        showsMetric={showsMetric}
+        {...rowOptions}
         disabled={isOpen}
         accessibilityActions={ACTIONS.map(({ name }) => ({ name, label: t(`common.${name}`) }))}
         onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}

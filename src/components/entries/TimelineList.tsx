@@ -12,6 +12,7 @@ import type { DaySection } from '../../analytics/timeline/daySections';
 import { useEntryDeletion } from '../../hooks/useEntryDeletion';
 import { useEntryNavigation } from '../../hooks/useEntryNavigation';
 import { DayHeader } from './DayHeader';
+import type { EntryRowOptions } from './EntryRow';
 import { RowFrame } from './RowFrame';
 import { useStyles } from './styles/TimelineList.styles';
 import { SwipeableEntryRow } from './SwipeableEntryRow';
@@ -21,9 +22,8 @@ const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 1
 /** In list heights. */
 const END_REACHED_THRESHOLD = 2;
 
-interface TimelineListProps {
+interface TimelineListProps extends EntryRowOptions {
   sections: DaySection[];
-  showsMetric?: boolean;
   header?: ReactElement;
   emptyState?: ReactElement;
   onEndReached(): void;
@@ -36,6 +36,7 @@ interface TimelineListProps {
 export function TimelineList({
   sections,
   showsMetric,
+  searchQuery,
   header,
   emptyState,
   onEndReached,
@@ -61,14 +62,14 @@ export function TimelineList({
             key={item.entry.id}
             entry={item.entry}
             metric={item.metric}
-            showsMetric={showsMetric}
+            showsMetric={showsMetric} searchQuery={searchQuery}
             openRowRef={openRowRef}
             onEdit={editEntry}
             onDelete={deleteEntry}
           />
         </RowFrame>
       ),
-    [showsMetric, onAddEntry, editEntry, deleteEntry],
+    [showsMetric, searchQuery, onAddEntry, editEntry, deleteEntry],
   );
 
   function reportVisibleDay({ viewableItems }: { viewableItems: ViewToken<TimelineItem>[] }) {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { DaySheet } from '../../components/entries/DaySheet';
 import { TimelineList } from '../../components/entries/TimelineList';
 import { IconButton } from '../../components/IconButton';
@@ -45,13 +44,6 @@ export function MetricDetailScreen() {
       <TimelineList
         sections={timeline.sections}
         header={<MetricOverview history={history} onOpenDay={daySheet.open} />}
-        emptyState={
-          <EmptyState
-            icon="chart-timeline-variant"
-            title={t('entries.emptyTitle')}
-            message={t('metricDetail.emptyMessage')}
-          />
-        }
         onEndReached={timeline.loadOlderEntries}
       />
       <DaySheet

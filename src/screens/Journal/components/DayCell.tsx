@@ -7,8 +7,7 @@ import { useCalendar } from '../../../hooks/useCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles } from '../styles/DayCell.styles';
 
-/** Two rows of dots. */
-const MAX_DOT_COUNT = 10;
+const MAX_DOT_COUNT = 4;
 
 interface DayCellProps extends Omit<TouchableProps, 'children'> {
   activity: DayActivity;
@@ -16,7 +15,7 @@ interface DayCellProps extends Omit<TouchableProps, 'children'> {
   showsWeekday?: boolean;
 }
 
-/** A date with one dot for each metric logged on it. */
+/** A date with dots in the colours of the metrics logged on it. */
 export function DayCell({ activity, isSelected, showsWeekday, ...touchableProps }: DayCellProps) {
   const styles = useStyles();
   const { t } = useTranslation();

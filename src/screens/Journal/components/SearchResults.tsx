@@ -26,7 +26,7 @@ export function SearchResults({ viewModel, result }: JournalProps & { result: Se
   );
   return (
     <TimelineList
-      showsMetric
+      showsMetric searchQuery={result.query}
       sections={sections}
       emptyState={emptyState}
       onEndReached={loadOlderEntries}

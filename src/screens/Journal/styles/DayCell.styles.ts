@@ -1,25 +1,19 @@
 import { createStyles } from '../../../hooks/useTheme';
 
-export const useStyles = createStyles(({ colors, spacing, radius }) => ({
+const DOT_SIZE = 5;
+
+export const useStyles = createStyles(({ colors, spacing, radius, size }) => ({
   cell: {
     flex: 1,
     alignItems: 'center',
-    gap: spacing.xxs,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.xs,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: size.control,
+    paddingVertical: spacing.sm,
     borderRadius: radius.field,
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primaryContainer },
-  dots: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'flex-start',
-    justifyContent: 'center',
-    gap: spacing.xxs,
-    width: spacing.xxl,
-    height: spacing.md,
-    marginTop: spacing.xxs,
-  },
-  dot: { width: spacing.xs, height: spacing.xs, borderRadius: radius.pill },
+  dots: { flexDirection: 'row', gap: spacing.xxs, height: DOT_SIZE },
+  dot: { width: DOT_SIZE, borderRadius: radius.pill },
 }));

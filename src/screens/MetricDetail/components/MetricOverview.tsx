@@ -6,6 +6,7 @@ import type { MetricHistory } from '../../../analytics/history';
 import { MetricChartList } from '../../../components/charts/MetricChartList';
 import { HelperText } from '../../../components/HelperText';
 import { useStyles } from '../styles/MetricOverview.styles';
+import { FirstEntryCard } from './FirstEntryCard';
 import { StatisticsCard } from './StatisticsCard';
 import { SummaryCard } from './SummaryCard';
 
@@ -26,7 +27,8 @@ export const MetricOverview = memo(function MetricOverviewContent({
     <View style={styles.container}>
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
       <SummaryCard history={history} />
-      {entries.length > 0 && <StatisticsCard history={history} />}
+      {entries.length === 0 && <FirstEntryCard />}
+<StatisticsCard history={history} />
       <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />
     </View>
   );
