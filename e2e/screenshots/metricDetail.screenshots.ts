@@ -20,7 +20,7 @@ const DEMO_METRICS_BY_STATE = {
 
 async function openMetric(page: Page, name: string) {
   await page.setViewportSize(FULL_VIEWPORT);
-  await page.getByText(name, { exact: true }).click();
+  await page.getByRole('button').getByText(name, { exact: true }).click();
   await page.getByText('Current streak').waitFor();
 }
 

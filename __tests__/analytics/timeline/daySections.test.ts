@@ -3,14 +3,19 @@ import { includeDay, listDaySections } from '../../../src/analytics/timeline/day
 import { buildHistory } from '../../../test/history';
 
 const JUNE = { firstDay: parseDateKey('2026-06-01'), lastDay: parseDateKey('2026-06-30') };
-const overnightEntry = { timestamp: '2026-06-10T23:00:00.000Z', endTimestamp: '2026-06-11T07:00:00.000Z' };
+const overnightEntry = {
+  timestamp: '2026-06-10T23:00:00.000Z',
+  endTimestamp: '2026-06-11T07:00:00.000Z',
+};
 
 const listDates = sections => sections.map(({ day }) => formatDateKey(day));
 const listValues = section => section.entries.map(({ entry }) => entry.value1);
 
 describe('listDaySections', () => {
   it('lists the days in range that have entries, newest first', () => {
-    const history = buildHistory({ valuesByDate: { '2026-05-31': 1, '2026-06-01': 2, '2026-06-20': 3 } });
+    const history = buildHistory({
+      valuesByDate: { '2026-05-31': 1, '2026-06-01': 2, '2026-06-20': 3 },
+    });
 
     expect(listDates(listDaySections([history], JUNE))).toEqual(['2026-06-20', '2026-06-01']);
   });
@@ -43,7 +48,10 @@ describe('listDaySections', () => {
   });
 
   it('lists an entry before dayStartHour on the previous day', () => {
-    const history = buildHistory({ settings: { dayStartHour: 4 }, entries: [{ timestamp: '2026-06-11T03:59:00.000Z' }] });
+    const history = buildHistory({
+      settings: { dayStartHour: 4 },
+      entries: [{ timestamp: '2026-06-11T03:59:00.000Z' }],
+    });
 
     expect(listDates(listDaySections([history], JUNE))).toEqual(['2026-06-10']);
   });

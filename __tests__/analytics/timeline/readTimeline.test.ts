@@ -14,7 +14,10 @@ const subtractHours = hours => new Date(Date.parse(TEST_NOW) - hours * MS_PER_HO
 
 describe('readTimeline', () => {
   it('returns no sections without entries', () => {
-    expect(readTimeline([buildHistory()], { entryCount: 10 })).toEqual({ sections: [], hasOlderEntries: false });
+    expect(readTimeline([buildHistory()], { entryCount: 10 })).toEqual({
+      sections: [],
+      hasOlderEntries: false,
+    });
   });
 
   it('stops after entryCount entries, across gaps of years', () => {
@@ -25,7 +28,9 @@ describe('readTimeline', () => {
   });
 
   it('reports no older entries once the first entry is read', () => {
-    expect(readTimeline([buildHistory({ valuesByDate })], { entryCount: 4 }).hasOlderEntries).toBe(false);
+    expect(readTimeline([buildHistory({ valuesByDate })], { entryCount: 4 }).hasOlderEntries).toBe(
+      false,
+    );
   });
 
   it('never splits a day', () => {
@@ -37,13 +42,19 @@ describe('readTimeline', () => {
   it('starts at lastDay', () => {
     const query = { lastDay: parseDateKey('2020-03-05'), entryCount: 10 };
 
-    expect(listDates(readTimeline([buildHistory({ valuesByDate })], query))).toEqual(['2020-03-05', '2016-01-01']);
+    expect(listDates(readTimeline([buildHistory({ valuesByDate })], query))).toEqual([
+      '2020-03-05',
+      '2016-01-01',
+    ]);
   });
 
   it('returns no sections when lastDay precedes the first entry', () => {
     const query = { lastDay: parseDateKey('2015-01-01'), entryCount: 10 };
 
-    expect(readTimeline([buildHistory({ valuesByDate })], query)).toEqual({ sections: [], hasOlderEntries: false });
+    expect(readTimeline([buildHistory({ valuesByDate })], query)).toEqual({
+      sections: [],
+      hasOlderEntries: false,
+    });
   });
 
   it('includes an entry that ends after today', () => {
@@ -53,7 +64,9 @@ describe('readTimeline', () => {
   });
 
   it('reads fewer than 1,000 of 20,000 entries for the first 100', () => {
-    const history = buildHistory({ entries: times(20000, index => ({ timestamp: subtractHours(4 * index) })) });
+    const history = buildHistory({
+      entries: times(20000, index => ({ timestamp: subtractHours(4 * index) })),
+    });
     const readKeys = new Set();
     const entries = new Proxy(history.entries, {
       get(target, key) {
@@ -68,22 +81,28 @@ describe('readTimeline', () => {
   });
 
   it('omits no entry that counts on or after its oldest day', () => {
-    const entryArbitrary = fc.tuple(fc.nat(3000), fc.integer({ min: 1, max: 168 })).map(([ageHours, lengthHours]) => ({
-      timestamp: subtractHours(ageHours),
-      endTimestamp: subtractHours(ageHours - lengthHours),
-    }));
-    const property = fc.property(fc.array(entryArbitrary, { minLength: 1, maxLength: 40 }), fc.integer({ min: 1, max: 20 }), (entries, entryCount) => {
-      const history = buildHistory({ entries, timeZone: 'Europe/Berlin' });
-      const { sections } = readTimeline([history], { entryCount });
-      const expectedIds = history.entries
-        .filter(entry => getEntryDay(history.calendar, entry, 'end') >= sections.at(-1).day)
-        .map(({ id }) => id);
+    const entryArbitrary = fc
+      .tuple(fc.nat(3000), fc.integer({ min: 1, max: 168 }))
+      .map(([ageHours, lengthHours]) => ({
+        timestamp: subtractHours(ageHours),
+        endTimestamp: subtractHours(ageHours - lengthHours),
+      }));
+    const property = fc.property(
+      fc.array(entryArbitrary, { minLength: 1, maxLength: 40 }),
+      fc.integer({ min: 1, max: 20 }),
+      (entries, entryCount) => {
+        const history = buildHistory({ entries, timeZone: 'Europe/Berlin' });
+        const { sections } = readTimeline([history], { entryCount });
+        const expectedIds = history.entries
+          .filter(entry => getEntryDay(history.calendar, entry, 'end') >= sections.at(-1).day)
+          .map(({ id }) => id);
 
-      const ids = sections.flatMap(section => section.entries.map(({ entry }) => entry.id));
+        const ids = sections.flatMap(section => section.entries.map(({ entry }) => entry.id));
 
-      expect(ids.sort()).toEqual(expectedIds.sort());
-      expect(ids.length).toBeGreaterThanOrEqual(Math.min(entryCount, entries.length));
-    });
+        expect(ids.sort()).toEqual(expectedIds.sort());
+        expect(ids.length).toBeGreaterThanOrEqual(Math.min(entryCount, entries.length));
+      },
+    );
 
     fc.assert(property, { seed: 1 });
   });

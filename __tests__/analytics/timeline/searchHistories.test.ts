@@ -4,12 +4,23 @@ import { scheduleSteps } from '../../../src/utils/steps';
 import { buildHistory } from '../../../test/history';
 
 const histories = [
-  buildHistory({ metric: { name: 'Café visits' }, entries: [{ value1: 1 }, { value1: 2, note: 'Lemon cake' }] }),
-  buildHistory({ metric: { name: 'Water' }, entries: [{ value1: 3, note: 'With lemon' }, { value1: 4, note: 'After crème brûlée (2)' }] }),
+  buildHistory({
+    metric: { name: 'Café visits' },
+    entries: [{ value1: 1 }, { value1: 2, note: 'Lemon cake' }],
+  }),
+  buildHistory({
+    metric: { name: 'Water' },
+    entries: [
+      { value1: 3, note: 'With lemon' },
+      { value1: 4, note: 'After crème brûlée (2)' },
+    ],
+  }),
 ];
 
 async function searchValues(query) {
-  const results = await new Promise(resolve => scheduleSteps(searchHistories(histories, query), resolve));
+  const results = await new Promise(resolve =>
+    scheduleSteps(searchHistories(histories, query), resolve),
+  );
   return results.flatMap(({ entries }) => entries.map(({ value1 }) => value1));
 }
 

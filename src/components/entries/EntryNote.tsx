@@ -29,7 +29,11 @@ export function EntryNote({ note, searchQuery }: EntryNoteProps) {
   }
 
   return (
-    <Typography variant="bodySmall" color="textOnVariant" numberOfLines={searchQuery ? undefined : MAX_LINE_COUNT}>
+    <Typography
+      variant="bodySmall"
+      color="textOnVariant"
+      numberOfLines={searchQuery ? undefined : MAX_LINE_COUNT}
+    >
       {searchQuery ? renderHighlightedWords(listSearchTerms(searchQuery)) : note}
     </Typography>
   );

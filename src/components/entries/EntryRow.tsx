@@ -23,7 +23,13 @@ interface EntryRowProps extends EntryRowOptions, Omit<TouchableProps, 'children'
   metric: Metric;
 }
 
-export function EntryRow({ entry, metric, showsMetric, searchQuery, ...touchableProps }: EntryRowProps) {
+export function EntryRow({
+  entry,
+  metric,
+  showsMetric,
+  searchQuery,
+  ...touchableProps
+}: EntryRowProps) {
   const styles = useStyles();
   const { formatEntryParts, formatTime } = useFormatter();
   const parts = formatEntryParts(entry, metric);

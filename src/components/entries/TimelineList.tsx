@@ -62,7 +62,8 @@ export function TimelineList({
             key={item.entry.id}
             entry={item.entry}
             metric={item.metric}
-            showsMetric={showsMetric} searchQuery={searchQuery}
+            showsMetric={showsMetric}
+            searchQuery={searchQuery}
             openRowRef={openRowRef}
             onEdit={editEntry}
             onDelete={deleteEntry}

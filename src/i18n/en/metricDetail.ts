@@ -13,7 +13,6 @@ export const metricDetail = {
     notYet: 'Not yet',
     lastEntry: 'Last entry',
     lastValue: 'Last entry {{value}}',
-    dayAndTime: '{{day}}, {{time}}',
     average: 'on average {{period}}',
   },
   streak: {
@@ -41,7 +40,6 @@ export const metricDetail = {
     entryCondition: 'had an entry',
     longestRuns: 'Longest runs',
     noRuns: 'No streak yet. Your runs will be listed here.',
-    ongoing: 'Ongoing',
   },
   frequency: {
     label: 'Frequency',

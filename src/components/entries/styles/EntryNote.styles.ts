@@ -2,5 +2,9 @@ import { createStyles } from '../../../hooks/useTheme';
 import { fonts } from '../../../theme';
 
 export const useStyles = createStyles(({ colors }) => ({
-  match: { fontFamily: fonts.semibold, color: colors.primary, backgroundColor: colors.primaryContainer },
+  match: {
+    fontFamily: fonts.semibold,
+    color: colors.primary,
+    backgroundColor: colors.primaryContainer,
+  },
 }));

@@ -26,7 +26,8 @@ export function SearchResults({ viewModel, result }: JournalProps & { result: Se
   );
   return (
     <TimelineList
-      showsMetric searchQuery={result.query}
+      showsMetric
+      searchQuery={result.query}
       sections={sections}
       emptyState={emptyState}
       onEndReached={loadOlderEntries}

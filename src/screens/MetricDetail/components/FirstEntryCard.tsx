@@ -6,7 +6,11 @@ export function FirstEntryCard() {
   const { t } = useTranslation();
   return (
     <Card>
-      <EmptyState icon="chart-timeline-variant" title={t('entries.emptyTitle')} message={t('metricDetail.emptyMessage')} />
+      <EmptyState
+        icon="chart-timeline-variant"
+        title={t('entries.emptyTitle')}
+        message={t('metricDetail.emptyMessage')}
+      />
     </Card>
   );
 }

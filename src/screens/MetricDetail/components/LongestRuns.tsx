@@ -39,14 +39,15 @@ export function LongestRuns({ streaks: { runs, period, currentStreak }, tint }: 
                 <Typography variant="bodySmall" style={styles.dates}>
                   {formatDaySpan(run.firstDay, run.lastDay)}
                 </Typography>
-                {run === currentRun && (
-                  <IconLabel icon="fire" color="streak">
-                    {t('metricDetail.streak.ongoing')}
+                {run === currentRun ? (
+                  <IconLabel icon="fire" color="streak" variant="bodySmall" weight="bold">
+                    {length}
                   </IconLabel>
+                ) : (
+                  <Typography variant="bodySmall" weight="bold">
+                    {length}
+                  </Typography>
                 )}
-                <Typography variant="bodySmall" weight="bold">
-                  {length}
-                </Typography>
               </View>
               <View aria-hidden>
                 <ProgressBar

@@ -28,7 +28,7 @@ export const MetricOverview = memo(function MetricOverviewContent({
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
       <SummaryCard history={history} />
       {entries.length === 0 && <FirstEntryCard />}
-<StatisticsCard history={history} />
+      <StatisticsCard history={history} />
       <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />
     </View>
   );

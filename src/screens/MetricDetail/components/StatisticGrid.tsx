@@ -23,7 +23,7 @@ export function StatisticGrid({ items, onSelect }: StatisticGridProps) {
   // The screen and the card each pad both sides.
   const columnCount = countGridColumns(items, (width - 4 * spacing.lg) / fontScale);
   return (
-    <View style={[styles.grid, items.length > columnCount && styles.multiRow]}>
+    <View style={styles.grid}>
       {items.map(item => {
         const { label, value, isActiveStreak } = item;
         return (

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { MetricHistory } from '../../../analytics/history';
 import { Card } from '../../../components/Card';
-import { Figure } from '../../../components/Figure';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { Typography } from '../../../components/Typography';
 import { useStyles } from '../styles/SummaryCard.styles';
@@ -21,8 +20,15 @@ export function SummaryCard({ history }: { history: MetricHistory }) {
     <Card style={styles.card}>
       <View style={styles.headline}>
         <MetricBadge metric={metric} />
-        <View style={styles.texts}>
-          <Figure variant="title" figure={headline.figure} unit={headline.unit} />
+        <View accessible style={styles.texts}>
+          <View style={styles.value}>
+            <Typography variant="title">{headline.figure}</Typography>
+            {headline.unit !== undefined && (
+              <Typography variant="inlineUnit" color="textSecondary" style={styles.unit}>
+                {headline.unit}
+              </Typography>
+            )}
+          </View>
           {headline.caption !== undefined && (
             <Typography variant="caption" color="textSecondary">
               {headline.caption}

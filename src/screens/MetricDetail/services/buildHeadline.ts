@@ -60,22 +60,21 @@ export function buildHeadline(
 
   const { secondaryText, ...lastValue } = formatter.formatEntryParts(lastEntry, metric);
   const timestamp = getAttributedTimestamp(lastEntry, metric.dayAttribution);
-  const day = formatter.formatRelativeDay(getTimestampDay(calendar, timestamp), calendar.today);
-  const time = formatter.formatTime(timestamp);
-  const dayAndTime = i18n.t('metricDetail.summary.dayAndTime', { day, time });
+  const day = getTimestampDay(calendar, timestamp);
+  const dayText = formatter.formatRelativeDay(day, calendar.today);
+  const timeText = formatter.formatTime(timestamp);
+  const timestampText = day === calendar.today ? timeText : dayText;
   const label = i18n.t('metricDetail.summary.lastEntry');
-  const isEvent = metric.kind === 'event';
 
-  if (progress) {
-    const valueLabel = i18n.t('metricDetail.summary.lastValue', {
-      value: joinValueParts(lastValue),
-    });
-    return {
-      ...progress,
-      caption: joinCaption(isEvent ? label : valueLabel, secondaryText, dayAndTime),
-    };
+  if (metric.kind === 'event') {
+    return progress
+      ? { ...progress, caption: joinCaption(label, secondaryText, timestampText) }
+      : { figure: dayText, unit: timeText, caption: joinCaption(label, secondaryText) };
   }
-  return isEvent
-    ? { figure: day, unit: time, caption: joinCaption(label, secondaryText) }
-    : { ...lastValue, caption: joinCaption(label, secondaryText, dayAndTime) };
+  const labelWithValue = i18n.t('metricDetail.summary.lastValue', {
+    value: joinValueParts(lastValue),
+  });
+  return progress
+    ? { ...progress, caption: joinCaption(labelWithValue, secondaryText, timestampText) }
+    : { ...lastValue, caption: joinCaption(label, secondaryText, timestampText) };
 }

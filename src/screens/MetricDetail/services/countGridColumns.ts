@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import type { StatisticItem } from './statisticItems';
 
 const MAX_COLUMN_COUNT = 3;
-const MIN_COLUMN_WIDTH = 84;
+const MIN_COLUMN_WIDTH = 98;
 /** Average character widths in points at a font scale of 1. */
 const FIGURE_CHARACTER_WIDTH = 11;
 const UNIT_CHARACTER_WIDTH = 8;

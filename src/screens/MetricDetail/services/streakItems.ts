@@ -1,20 +1,21 @@
+import type { GoalProgress } from '../../../analytics/goals';
 import type { Streaks } from '../../../analytics/streaks';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
-import { getGoal, type Metric } from '../../../models/metric';
 import type { StatisticItem } from './statisticItems';
 
 const STREAK_NAMES = ['current', 'longest', 'shortest'] as const;
 
 export function listStreakItems(
-  metric: Metric,
   streaks: Streaks,
+  goalProgress: GoalProgress | undefined,
   { formatNumber }: Formatter,
 ): StatisticItem[] {
-  const { period } = streaks;
+  const { period, currentStreak } = streaks;
+  const isActive = currentStreak > 0 && goalProgress?.status !== 'exceeded';
   const explanationValues = {
     periods: i18n.t(`metricDetail.streak.unit.${period}_other`),
-    condition: i18n.t(`metricDetail.streak.${getGoal(metric) ? 'goal' : 'entry'}Condition`),
+    condition: i18n.t(`metricDetail.streak.${goalProgress ? 'goalCondition' : 'entryCondition'}`),
   };
   const formatLength = (count: number) => ({
     figure: formatNumber(count),
@@ -27,7 +28,7 @@ export function listStreakItems(
       label: i18n.t(`metricDetail.streak.${name}.label`),
       value: periodCount === undefined ? undefined : formatLength(periodCount),
       explanation: i18n.t(`metricDetail.streak.${name}.explanation`, explanationValues),
-      isActiveStreak: name === 'current' && streaks.currentStreak > 0,
+      isActiveStreak: name === 'current' && isActive,
     };
   });
 }

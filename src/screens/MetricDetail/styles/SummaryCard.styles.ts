@@ -4,4 +4,6 @@ export const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.md, paddingBottom: spacing.md },
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
+  unit: { flexShrink: 1 },
 }));

@@ -16,7 +16,7 @@ export function useSummaryViewModel(history: MetricHistory) {
     headline: buildHeadline(history, goalProgress, formatter),
     goalProgress,
     streaks,
-    streakItems: listStreakItems(history.metric, streaks, formatter),
+    streakItems: listStreakItems(streaks, goalProgress, formatter),
     streakSheet: useSheet<StatisticItem>(),
   };
 }
