@@ -33,6 +33,18 @@ describe('formatRelativeDay', () => {
   });
 });
 
+describe('formatDay', () => {
+  it.each([
+    ['en-US', 'Oct 5, 2026'],
+    ['de-DE', '5 Oct 2026'],
+    ['th-TH', 'Oct 5, 2026'],
+  ])('formats a Gregorian date in English for %s as %s', (languageTag, expected) => {
+    const { formatDay } = createDateFormatter({ ...BRITISH_LOCALE, languageTag });
+
+    expect(formatDay(parseDateKey('2026-10-05'), 'dayMonthYear')).toBe(expected);
+  });
+});
+
 describe('formatRange', () => {
   it('names the year once when both dates share it', () => {
     expect(british.formatRange({ from: '2026-06-01', to: '2026-06-04' })).toBe(

@@ -67,4 +67,8 @@ describe('roundAverage', () => {
   ])('rounds %d to %d', (value, expected) => {
     expect(roundAverage(value)).toBe(expected);
   });
+
+  it('keeps the cents of a currency', () => {
+    expect(roundAverage(21.434, '€')).toBe(21.43);
+  });
 });

@@ -47,7 +47,7 @@ export function TextField({
         style={[styles.field, isFocused && styles.focused, error !== undefined && styles.invalid]}
       >
         {icon && (
-          <View style={styles.icon}>
+          <View style={[styles.icon, inputProps.multiline && styles.multilineIcon]}>
             <Icon name={icon} />
           </View>
         )}

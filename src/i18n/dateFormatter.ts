@@ -28,10 +28,20 @@ function isSameYear(firstDay: DayIndex, secondDay: DayIndex): boolean {
   return toUtcDate(firstDay).getUTCFullYear() === toUtcDate(secondDay).getUTCFullYear();
 }
 
+/** Keeps the region's date order with English month and weekday names, to match the app's text. */
+function getEnglishLanguageTag(languageTag: string): string {
+  const regionSuffix = /-[A-Z]{2}\b/.exec(languageTag)?.[0] ?? '';
+  return `en${regionSuffix}`;
+}
+
 /** Every Intl format uses UTC and receives local fields, so none caches the device's time zone. */
 export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLocale) {
   function createFormat(options: Intl.DateTimeFormatOptions): (epochMs: number) => string {
-    const intlFormat = new Intl.DateTimeFormat(languageTag, { ...options, timeZone: 'UTC' });
+    const intlFormat = new Intl.DateTimeFormat(getEnglishLanguageTag(languageTag), {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
     // Each format() is a native call on Hermes.
     return memoize((epochMs: number) => intlFormat.format(epochMs));
   }

@@ -33,8 +33,11 @@ export function joinValueParts({ figure, unit }: ValueParts): string {
   return unit ? `${figure} ${unit}` : figure;
 }
 
-/** Rounds an average for display: 363.33 to 363, 78.43 to 78.4, 0.4286 to 0.43. */
-export function roundAverage(value: number): number {
+/** Rounds an average for display: 363.33 to 363, 78.43 to 78.4, and a currency to cents. */
+export function roundAverage(value: number, unit = ''): number {
+  if (CURRENCY_PATTERN.test(unit)) {
+    return round(value, CURRENCY_FRACTION_DIGITS);
+  }
   return round(value, getFractionDigits(value, Math.abs(value) < 10 ? 2 : 3));
 }
 

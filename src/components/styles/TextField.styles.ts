@@ -14,6 +14,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, size, borderWi
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   icon: { paddingStart: spacing.md },
+  multilineIcon: { alignSelf: 'flex-start', paddingTop: spacing.md },
   input: {
     flex: 1,
     minWidth: 0,
