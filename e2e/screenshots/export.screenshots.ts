@@ -1,6 +1,8 @@
 import { test } from '@playwright/test';
 import { buildMetric } from '../../test/builders';
+import { authenticate, generateEmail, pressButton } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
+import { longNameMetric } from '../support/longTextRecords';
 import { openApp } from '../support/openApp';
 import { openExportScreen } from '../support/openExportScreen';
 import { openAppWithRecords } from '../support/seedApp';
@@ -25,10 +27,43 @@ test('export: selection', async ({ page }) => {
 });
 
 test('export: no entries', async ({ page }) => {
-  const name = 'Minutes spent practising scales and arpeggios on the trumpet';
   await openAppWithRecords(page, {
-    metrics: [buildMetric({ name }), buildMetric({ archived: true })],
+    metrics: [longNameMetric, buildMetric({ archived: true })],
   });
   await openExportScreen(page);
   await captureScreen(page, 'export-noEntries');
+});
+
+// The preview writes the file through fetch.
+test('export: failure and progress', async ({ page }) => {
+  await openApp(page, '/?demo');
+  await openExportScreen(page);
+  await page.evaluate(() => {
+    window.fetch = () => Promise.reject(new Error('Permission denied'));
+  });
+  await pressButton(page, 'Export to Excel');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'export-failed');
+
+  await page.evaluate(() => {
+    window.fetch = () => new Promise(() => {});
+  });
+  await pressButton(page, 'Export to Excel');
+  await page.getByText('Writing the workbook').waitFor();
+  await captureScreen(page, 'export-progress');
+});
+
+test('export: server copy', async ({ page, context }) => {
+  await openApp(page, '/?demo');
+  await authenticate(page, 'Create account', generateEmail());
+  await pressButton(page, 'Back');
+  await openExportScreen(page);
+  await page.getByRole('switch').click();
+  await pressButton(page, 'Export to Excel');
+  await page.getByText('Copy kept on the server').waitFor();
+  await captureScreen(page, 'export-serverCopy');
+
+  await pressButton(page, 'Done');
+  await context.setOffline(true);
+  await captureScreen(page, 'export-offline');
 });

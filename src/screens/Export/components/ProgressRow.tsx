@@ -5,7 +5,11 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Typography } from '../../../components/Typography';
 import { useStyles } from '../styles/ProgressRow.styles';
 
+/** The rest of the bar stands for writing the file, which reports no progress. */
+const ROW_STAGE_SHARE = 0.5;
+
 interface ProgressRowProps {
+  /** The share of rows added so far. */
   fraction: number;
   onCancel(): void;
 }
@@ -20,7 +24,7 @@ export function ProgressRow({ fraction, onCancel }: ProgressRowProps) {
         <Typography variant="bodySmall" color="textSecondary" aria-live="polite">
           {label}
         </Typography>
-        <ProgressBar label={label} fraction={fraction} />
+        <ProgressBar label={label} fraction={fraction * ROW_STAGE_SHARE} />
       </View>
       <Button isCompact variant="text" label={t('common.cancel')} onPress={onCancel} />
     </View>

@@ -13,7 +13,7 @@ export function useExportViewModel() {
   async function startExport() {
     const file = await exportWorkbook(selection.selectedSheets);
     if (file && serverCopy.isEnabled) {
-      await serverCopy.uploadFile(file);
+      serverCopy.uploadFile(file);
     }
   }
 

@@ -15,8 +15,8 @@ export function useServerCopy() {
   const access = useAppSelector(selectServerAccess);
   const [isRequested, setRequested] = useState(false);
 
-  function uploadFile(file: ExportFile): Promise<void> {
-    return action.runRequest({
+  function uploadFile(file: ExportFile): void {
+    action.runRequest({
       runningTitle: t('exportScreen.serverCopy.running'),
       failureTitle: t('exportScreen.serverCopy.failed'),
       async send(options) {

@@ -51,8 +51,11 @@ export function useWorkbookExport() {
     });
   }
 
-  /** Resolves to the file once the share sheet closes, or to undefined on failure or cancellation. */
+  /** Resolves to the file once the share sheet closes, or to undefined if it never opened. */
   async function exportWorkbook(sheets: SheetContent[]): Promise<ExportFile | undefined> {
+    if (abortControllerRef.current) {
+      return undefined;
+    }
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     setErrorMessage(undefined);
@@ -68,6 +71,8 @@ export function useWorkbookExport() {
         setErrorMessage(getErrorMessage(error));
       }
       return undefined;
+    } finally {
+      abortControllerRef.current = undefined;
     }
   }
 
