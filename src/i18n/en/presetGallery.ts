@@ -19,8 +19,8 @@ export const presetGallery = {
   },
   noResults: {
     title: 'No presets found',
-    message: 'You can still track it with a metric of your own.',
-    categoryMessage: 'Nothing matches here, but another category has what you typed.',
+    message: 'Track it with a metric of your own.',
+    categoryMessage: 'Another category has a match.',
     create: 'Create “{{name}}”',
     searchAll: 'Search all categories',
   },

@@ -69,7 +69,7 @@ export const WORK_PRESETS = buildPresets('Work', [
     kind: 'duration',
     aggregate: 'sum',
     dayAttribution: 'start',
-    ...buildValue2('Earned', 'number', '€'),
+    ...buildValue2('Earnings', 'number', '€'),
     ...buildGoal('atLeast', 25 * SECONDS_PER_HOUR, 'week'),
   },
   {

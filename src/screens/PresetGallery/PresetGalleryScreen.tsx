@@ -36,12 +36,7 @@ export function PresetGalleryScreen() {
       isScrollable={!hasItems}
     >
       {hasItems ? (
-        // The key resets the scroll offset when a filter changes.
-        <PresetList
-          key={`${category}:${query}`}
-          items={items}
-          onOpenPreset={viewModel.openPreset}
-        />
+        <PresetList items={items} onOpenPreset={viewModel.openPreset} />
       ) : (
         <NoResults
           newMetricName={viewModel.newMetricName}

@@ -1,14 +1,16 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { buildPresetRows, type PresetItem, type PresetRow } from '../services/presetRows';
+import {
+  buildPresetRows,
+  getColumnCount,
+  type PresetItem,
+  type PresetRow,
+} from '../services/presetRows';
 import { useStyles } from '../styles/PresetList.styles';
 import { PresetCard } from './PresetCard';
-
-/** Fits the longest word of a preset name at font scale 1. */
-const MIN_COLUMN_WIDTH = 150;
 
 interface PresetListProps {
   items: PresetItem[];
@@ -19,8 +21,11 @@ export function PresetList({ items, onOpenPreset }: PresetListProps) {
   const styles = useStyles();
   const { formatCategory } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.max(1, Math.floor(width / (MIN_COLUMN_WIDTH * Math.max(1, fontScale))));
+  const columnCount = getColumnCount(width, fontScale);
   const rows = useMemo(() => buildPresetRows(items, columnCount), [items, columnCount]);
+  const listRef = useRef<FlashListRef<PresetRow>>(null);
+
+  useEffect(() => listRef.current?.scrollToTop(), [items]);
 
   function renderRow({ item: row }: { item: PresetRow }) {
     if (row.type === 'header') {
@@ -43,10 +48,12 @@ export function PresetList({ items, onOpenPreset }: PresetListProps) {
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={row => row.key}
       getItemType={row => row.type}
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

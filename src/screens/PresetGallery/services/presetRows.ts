@@ -15,6 +15,9 @@ export type PresetRow =
   | { type: 'header'; key: string; category: Category }
   | { type: 'cards'; key: string; items: PresetItem[] };
 
+/** Fits the longest word of a preset name at font scale 1. */
+const MIN_COLUMN_WIDTH = 155;
+
 function splitWords(text: string): string[] {
   return normalizeSearchText(text).split(/[\s-]+/);
 }
@@ -28,6 +31,11 @@ export function searchPresetItems(items: PresetItem[], query: string): PresetIte
     );
     return queryWords.every(queryWord => words.some(word => word.startsWith(queryWord)));
   });
+}
+
+export function getColumnCount(windowWidth: number, fontScale: number): number {
+  const minColumnWidth = MIN_COLUMN_WIDTH * Math.max(1, fontScale);
+  return Math.max(1, Math.floor(windowWidth / minColumnWidth));
 }
 
 /** Returns a header and rows of up to columnCount cards for each category that has items. */

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import upperFirst from 'lodash/upperFirst';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,7 +34,10 @@ export function usePresetGalleryViewModel() {
     () => matchingItems.filter(({ preset }) => !category || preset.category === category),
     [matchingItems, category],
   );
-  const newMetricName = upperFirst(query.trim()).slice(0, MAX_NAME_LENGTH);
+  const newMetricName = truncate(upperFirst(query.trim()), {
+    length: MAX_NAME_LENGTH,
+    omission: '',
+  });
 
   return {
     query,
