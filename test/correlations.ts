@@ -5,6 +5,7 @@ import {
 import type { DailyValues } from '../src/analytics/totals';
 import type { Entry } from '../src/models/entry';
 import type { Metric } from '../src/models/metric';
+import type { RecordSet } from '../src/models/recordSet';
 import { MS_PER_DAY } from '../src/utils/time';
 import { buildEntry, buildMetric, TEST_NOW } from './builders';
 import { buildCalendar } from './history';
@@ -36,4 +37,12 @@ export function computeCorrelationReport(metricRecords: MetricRecords[]): Correl
     step = steps.next();
   }
   return step.value;
+}
+
+export function toRecordSet(metricRecords: MetricRecords[]): RecordSet {
+  return {
+    metrics: metricRecords.map(records => records.metric),
+    entries: metricRecords.flatMap(records => records.entries),
+    chartConfigs: [],
+  };
 }

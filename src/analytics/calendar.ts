@@ -8,6 +8,9 @@ import type { DayIndex } from './day';
 
 export type CalendarSettings = Pick<Settings, 'weekStart' | 'dayStartHour'>;
 
+/** A stored entry or an unsaved draft. */
+type EntryTimes = Partial<Entry> & Pick<Entry, 'timestamp'>;
+
 /** Maps instants to local days. It is valid until the day, the settings or the time zone change. */
 export interface Calendar extends Readonly<CalendarSettings> {
   readonly today: DayIndex;
@@ -73,13 +76,13 @@ export function getTimestampDay(calendar: Calendar, timestamp: string): DayIndex
 }
 
 /** Returns the instant that determines the day on which entry counts. */
-export function getAttributedTimestamp(entry: Entry, dayAttribution?: DayAttribution): string {
+export function getAttributedTimestamp(entry: EntryTimes, dayAttribution?: DayAttribution): string {
   return dayAttribution === 'start' ? entry.timestamp : entry.endTimestamp ?? entry.timestamp;
 }
 
 export function getEntryDay(
   calendar: Calendar,
-  entry: Entry,
+  entry: EntryTimes,
   dayAttribution: DayAttribution | undefined,
 ): DayIndex {
   return getTimestampDay(calendar, getAttributedTimestamp(entry, dayAttribution));

@@ -21,15 +21,3 @@ export function getPeriodRange(calendar: Calendar, period: Period, day: DayIndex
     }
   }
 }
-
-/** Returns the whole periods that overlap range, oldest first. */
-export function listPeriodRanges(calendar: Calendar, period: Period, range: DayRange): DayRange[] {
-  const periodRanges: DayRange[] = [];
-  let day = range.firstDay;
-  while (day <= range.lastDay) {
-    const periodRange = getPeriodRange(calendar, period, day);
-    periodRanges.push(periodRange);
-    day = periodRange.lastDay + 1;
-  }
-  return periodRanges;
-}

@@ -1,16 +1,9 @@
 import { group } from 'd3-array';
-import type { ChartOptions } from '../../models/chartConfig';
 import { getMeasurement } from '../../models/measurement';
-import type { Period } from '../../models/metric';
 import { findTrackingStartDay, type MetricHistory } from '../history';
 import type { Series } from '../series';
 import { groupSamples, type SeriesPoint } from '../seriesGrouping';
-import { resolveCombinedRange } from './combinedRange';
-
-interface ArithmeticOptions extends Pick<ChartOptions, 'range'> {
-  operation: 'sum' | 'difference';
-  grouping: Period;
-}
+import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
 
 function addPoint(point: SeriesPoint, operand: SeriesPoint, sign: number): SeriesPoint {
   const { key, start, end, isPartial } = point;
@@ -24,7 +17,7 @@ function addPoint(point: SeriesPoint, operand: SeriesPoint, sign: number): Serie
  */
 export function computeArithmeticSeries(
   histories: MetricHistory[],
-  { operation, grouping, range: dateRange }: ArithmeticOptions,
+  { operation, grouping, range: dateRange }: CombinedChartOptions,
 ): Series {
   const range = resolveCombinedRange(histories, dateRange);
   const operandPoints = histories.flatMap(history => {

@@ -3,7 +3,7 @@ import type { DayIndex } from '../day';
 import type { MetricHistory } from '../history';
 import type { ScatterPoint } from '../regression';
 import { computeDailyValues, type DailyValues } from '../totals';
-import { resolveCombinedRange } from './combinedRange';
+import { resolveCombinedRange } from './combinedOptions';
 
 export interface DayPair extends ScatterPoint {
   /** The day of x. */

@@ -1,43 +1,39 @@
-import uniq from 'lodash/uniq';
-import type { ChartOptions } from '../../models/chartConfig';
+import uniqBy from 'lodash/uniqBy';
 import { getMeasurement } from '../../models/measurement';
-import type { Metric } from '../../models/metric';
+import { MAX_LABELLED_AXIS_COUNT } from '../charts/layout/yAxes';
+import type { SeriesPlotModel } from '../charts/plotModel';
+import { getQuantity } from '../charts/quantity';
 import type { MetricHistory } from '../history';
 import { toCustomRange } from '../ranges';
-import { computeSeries, type Series } from '../series';
+import { computeSeries, listTrackedPoints } from '../series';
+import type { SeriesPoint } from '../seriesGrouping';
 import { getUnitKey } from './availability';
-import { resolveCombinedRange } from './combinedRange';
+import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
 
-const MAX_AXIS_COUNT = 2;
-
-export interface OverlayLayer {
-  metric: Metric;
-  series: Series;
-  /** Layers with equal scaleIndex share a y-scale. */
-  scaleIndex: number;
-}
-
-export interface Overlay {
-  layers: OverlayLayer[];
-  /** False above MAX_AXIS_COUNT units, where each layer is scaled to its own extent. */
-  hasValueAxes: boolean;
-}
-
+/**
+ * Returns one layer for each metric, from its tracking start. Each unit has one scale; above
+ * MAX_LABELLED_AXIS_COUNT units, each metric has its own.
+ */
 export function computeOverlay(
   histories: MetricHistory[],
-  options: Pick<ChartOptions, 'range' | 'grouping'>,
-): Overlay {
-  const range = toCustomRange(resolveCombinedRange(histories, options.range));
-  const unitKeys = uniq(histories.map(({ metric }) => getUnitKey(metric)));
-  const hasValueAxes = unitKeys.length <= MAX_AXIS_COUNT;
-  const layers = histories.map((history, index) => {
-    const { metric } = history;
-    const { aggregate } = getMeasurement(metric);
-    return {
-      metric,
-      series: computeSeries(history, { range, grouping: options.grouping, aggregate }),
-      scaleIndex: hasValueAxes ? unitKeys.indexOf(getUnitKey(metric)) : index,
-    };
-  });
-  return { layers, hasValueAxes };
+  options: CombinedChartOptions,
+): SeriesPlotModel<SeriesPoint> {
+  const { grouping, type: mark } = options;
+  const range = resolveCombinedRange(histories, options.range);
+  const metrics = histories.map(history => history.metric);
+  const unitMetrics = uniqBy(metrics, getUnitKey);
+  const unitKeys = unitMetrics.map(getUnitKey);
+  const sharesScales = unitKeys.length <= MAX_LABELLED_AXIS_COUNT;
+  const scaleMetrics = sharesScales ? unitMetrics : metrics;
+
+  return {
+    xAxis: { type: 'time', calendar: histories[0].calendar, range, period: grouping },
+    scales: scaleMetrics.map(metric => getQuantity(getMeasurement(metric), { grouping })),
+    layers: histories.map((history, index) => {
+      const { aggregate } = getMeasurement(history.metric);
+      const series = computeSeries(history, { range: toCustomRange(range), grouping, aggregate });
+      const scaleIndex = sharesScales ? unitKeys.indexOf(getUnitKey(history.metric)) : index;
+      return { points: listTrackedPoints(series), mark, scaleIndex };
+    }),
+  };
 }

@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { computeCombinedChart } from '../../../analytics/combined/combinedChart';
+import type { MetricHistory } from '../../../analytics/history';
+import type { ChartContext } from '../../../components/charts/text/chartContext';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useTheme } from '../../../hooks/useTheme';
+import { getMeasurement } from '../../../models/measurement';
+import { toChartOptions, type Combination } from '../services/combination';
+import { formatCombinationTitle } from '../services/combinationText';
+
+export function useCombinedChart(combination: Combination, histories: MetricHistory[]) {
+  const formatter = useFormatter();
+  const { accent } = useTheme().colors;
+  return useMemo(() => {
+    const [{ metric, calendar }] = histories;
+    const metrics = histories.map(history => history.metric);
+    // A sum or difference is drawn as the first metric, in a colour that is not that metric's own.
+    const context: ChartContext = {
+      metric: { ...metric, colour: accent },
+      options: { ...toChartOptions(combination), aggregate: getMeasurement(metric).aggregate },
+      calendar,
+      formatter,
+    };
+    const subject = formatCombinationTitle(combination.operation, metrics);
+    return {
+      card: { title: `${subject} · ${formatter.formatRange(combination.range)}` },
+      data: computeCombinedChart(histories, combination),
+      context,
+      metrics,
+    };
+  }, [combination, histories, formatter, accent]);
+}
