@@ -2,7 +2,8 @@ const MAX_SHEET_NAME_LENGTH = 31;
 const RESERVED_SHEET_NAME = 'History';
 const FALLBACK_SHEET_NAME = 'Metric';
 
-// Excel also decodes _xHHHH_ in a sheet name, which could yield an invalid or duplicate name.
+// Matches a character that Excel forbids, one that XML forbids, and the start of an _xHHHH_ escape,
+// which a reader could decode to an invalid or duplicate name.
 const INVALID_CHARACTER_PATTERN =
   /[[\]:*?/\\]|[^ -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]|_(?=[xX][\da-fA-F]{4}_)/gu;
 const OUTER_APOSTROPHE_OR_SPACE_PATTERN = /^[' ]+|[' ]+$/g;
