@@ -4,8 +4,9 @@ import { signIn } from '../src/store/thunks/accountThunks';
 import { FAKE_CREDENTIALS } from './fakes/FakeServer';
 import { advanceTime, openScreen, renderApp, type AppOptions } from './renderApp';
 
-/** Long enough for one sheet to close, a request to finish and the next sheet to open or close. */
-const TRANSITION_DURATION_MS = 1000;
+const TRANSITION_DURATION_MS = 400;
+// One press can close a sheet, run a request in a second sheet and close that one.
+const MAX_TRANSITION_COUNT = 3;
 
 export async function renderSignedInApp(routeName: keyof RootStackParamList, options?: AppOptions) {
   const app = await renderApp(options);
@@ -19,7 +20,8 @@ export async function renderSignedInApp(routeName: keyof RootStackParamList, opt
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
     await userEvent.press(screen.getByRole('button', { name }));
-    await advanceTime(TRANSITION_DURATION_MS / 2);
-    await advanceTime(TRANSITION_DURATION_MS / 2);
+    for (let index = 0; index < MAX_TRANSITION_COUNT; index++) {
+      await advanceTime(TRANSITION_DURATION_MS);
+    }
   }
 }

@@ -24,9 +24,11 @@ const PERSISTED_SLICES = [
   'sync',
 ] satisfies (keyof RootState)[];
 
+type PersistedState = Pick<RootState, (typeof PERSISTED_SLICES)[number]>;
+
 interface StateStorage {
   readState(): Promise<StoredState | undefined>;
-  writeState(state: StoredState): Promise<void>;
+  writeState(state: PersistedState): Promise<void>;
 }
 
 /** `deserialize` is missing from redux-persist's types. */
@@ -49,10 +51,10 @@ export function createPersistConfig(
 }
 
 /** Never rejects: selectHasWriteFailed reports the outcome. */
-export function writeState(state: StoredState): AppThunk<Promise<void>> {
+export function writeState(state: PersistedState): AppThunk<Promise<void>> {
   return async (dispatch, getState, { pagedStorage }) => {
     try {
-      await pagedStorage.writeState(state);
+      await pagedStorage.writeState(pick(state, PERSISTED_SLICES));
     } catch {
       dispatch(writeFailed());
       return;
@@ -67,7 +69,7 @@ export function writeState(state: StoredState): AppThunk<Promise<void>> {
 export function flushStorage(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (selectStorageStatus(getState()) === 'ready') {
-      await dispatch(writeState(pick(getState(), PERSISTED_SLICES)));
+      await dispatch(writeState(getState()));
     }
   };
 }

@@ -99,6 +99,23 @@ describe('a write after a restart', () => {
     expect(storage.writtenKeys.at(-1)).toEqual(['root']);
   });
 
+  it('stores nothing when the state is unchanged', async () => {
+    await pagedStorage.writeState(buildState([...entries]));
+
+    expect(storage.writtenKeys).toHaveLength(1);
+  });
+
+  it('is refused once another instance has written', async () => {
+    const otherInstance = new PagedStorage(storage);
+    await otherInstance.readState();
+    await otherInstance.writeState(buildState([]));
+
+    await expect(pagedStorage.writeState(buildState(entries.slice(1)))).rejects.toThrow(
+      'another instance',
+    );
+    expect(await readAfterRestart()).toEqual(buildState([]));
+  });
+
   it('removes the pages that are no longer used', async () => {
     await pagedStorage.writeState(buildState([]));
 

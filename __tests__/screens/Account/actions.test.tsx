@@ -87,6 +87,12 @@ describe('Save', () => {
     expect(server.user.backup.restoreData()).toMatchObject(phoneRecords);
   });
 
+  it('suggests Sync when this phone has not received the current backup', async () => {
+    await pressButtons('Save to server');
+
+    expect(screen.getByText(/To keep both, use Sync instead/)).toBeOnTheScreen();
+  });
+
   it('is refused on an empty phone', async () => {
     await act(async () => store.dispatch(deleteMetric(water.id)));
     await pressButtons('Save to server');

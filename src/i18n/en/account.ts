@@ -52,6 +52,7 @@ export const account = {
     confirmTitle: 'Save to server?',
     confirmMessage: 'This replaces everything in the backup with the data on this phone.',
     confirm: 'Replace the backup',
+    unseenData: 'The backup may have data that this phone doesn’t. To keep both, use Sync instead.',
     firstConfirmMessage: 'This creates your backup from the data on this phone.',
     firstConfirm: 'Create the backup',
   },

@@ -29,6 +29,7 @@ export interface StoredState {
 export class PagedStorage {
   private readonly keysByPage = new WeakMap<Page, string>();
   private nextPageNumber = 0;
+  private storedRoot: string | null = null;
   private storedLists: RecordLists = {};
   private storedPages: Record<string, Page[]> = {};
   private storedPageKeys = new Set<string>();
@@ -43,7 +44,8 @@ export class PagedStorage {
     if (!keys.includes(ROOT_KEY) && pageKeys.length === 0) {
       return undefined;
     }
-    const root = parseRoot((await this.storage.getMany([ROOT_KEY]))[ROOT_KEY]);
+    this.storedRoot = await this.readRoot();
+    const root = parseRoot(this.storedRoot);
     const pagesByKey = await this.readPages(Object.values(root.pageKeys).flat());
 
     this.nextPageNumber = root.nextPageNumber;
@@ -58,6 +60,10 @@ export class PagedStorage {
     const write = this.writeQueue.then(() => this.writeChanges(toRecordLists(records), slices));
     this.writeQueue = write.catch(noop);
     return write;
+  }
+
+  private async readRoot(): Promise<string | null> {
+    return (await this.storage.getMany([ROOT_KEY]))[ROOT_KEY];
   }
 
   private async readPages(keys: string[]): Promise<Record<string, Page>> {
@@ -85,14 +91,26 @@ export class PagedStorage {
       pageKeys,
       slices,
     };
-    const pageValues = await this.serializeNewPages(Object.values(pages).flat());
-    await this.storage.setMany({ ...pageValues, [ROOT_KEY]: JSON.stringify(root) });
-
+    await this.commitPages(JSON.stringify(root), Object.values(pages).flat());
     this.storedLists = lists;
     this.storedPages = pages;
-    Object.keys(pageValues).forEach(key => this.storedPageKeys.add(key));
     // The state is stored at this point. The next write repeats a failed removal.
     await this.removePagesExcept(new Set(Object.values(pageKeys).flat())).catch(noop);
+  }
+
+  private async commitPages(root: string, pages: Page[]): Promise<void> {
+    // A new page has a new key, so an equal root means an equal state.
+    if (root === this.storedRoot) {
+      return;
+    }
+    const pageValues = await this.serializeNewPages(pages);
+    // Another instance may have removed pages that this root names.
+    if ((await this.readRoot()) !== this.storedRoot) {
+      throw new Error(`write storage key=${ROOT_KEY}: changed by another instance`);
+    }
+    await this.storage.setMany({ ...pageValues, [ROOT_KEY]: root });
+    this.storedRoot = root;
+    Object.keys(pageValues).forEach(key => this.storedPageKeys.add(key));
   }
 
   /** Assigns an unused key to a new page, so a stored page is never overwritten. */

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { HelperText } from '../../../components/HelperText';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import type { Sheet } from '../../../hooks/useSheet';
@@ -10,7 +11,7 @@ export function ConfirmationSheet({ sheet }: { sheet: Sheet<PendingConfirmation>
   if (!sheet.value) {
     return null;
   }
-  const { counts, ...confirmation } = sheet.value;
+  const { counts, warning, ...confirmation } = sheet.value;
   return (
     <ConfirmSheet sheet={sheet} {...confirmation}>
       {counts && (
@@ -29,6 +30,7 @@ export function ConfirmationSheet({ sheet }: { sheet: Sheet<PendingConfirmation>
           />
         </ListGroup>
       )}
+      {warning !== undefined && <HelperText text={warning} />}
     </ConfirmSheet>
   );
 }

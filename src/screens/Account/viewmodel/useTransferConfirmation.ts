@@ -5,7 +5,7 @@ import { BackupError } from '../../../repositories/backup/BackupError';
 import { useAppSelector } from '../../../store/hooks';
 import { selectMetrics } from '../../../store/selectors/metricSelectors';
 import { selectAccount } from '../../../store/slices/sessionSlice';
-import { selectPendingIds } from '../../../store/slices/syncSlice';
+import { selectCursor, selectPendingIds } from '../../../store/slices/syncSlice';
 import { useRecordCountFormat } from './useRecordCountFormat';
 import type { Transfer } from './useTransferRequest';
 
@@ -14,6 +14,7 @@ export interface Confirmation {
   message: string;
   confirmLabel: string;
   isDestructive: boolean;
+  warning?: string;
   counts?: { phone: string; backup: string };
 }
 
@@ -27,6 +28,7 @@ export function useTransferConfirmation(): (transfer: Transfer, summary: Summary
   const { formatCounts, formatPhoneCounts } = useRecordCountFormat();
   const email = useAppSelector(selectAccount)?.email;
   const hasLocalMetrics = useAppSelector(selectMetrics).length > 0;
+  const cursor = useAppSelector(selectCursor);
   const pendingIdCount = useAppSelector(selectPendingIds).length;
 
   function describeEffect(transfer: Transfer, hasBackup: boolean) {
@@ -64,8 +66,10 @@ export function useTransferConfirmation(): (transfer: Transfer, summary: Summary
     if (transfer === 'restore' && !hasBackup) {
       throw new BackupError('empty_backup');
     }
+    const overwritesUnseenData = transfer === 'save' && hasBackup && summary.cursor !== cursor;
     return {
       title: t(`account.${transfer}.confirmTitle`),
+      warning: overwritesUnseenData ? t('account.save.unseenData') : undefined,
       counts: { phone: formatPhoneCounts(), backup: formatCounts(summary) },
       ...describeEffect(transfer, hasBackup),
     };
