@@ -2,8 +2,8 @@ export const savedWorkbooks = {
   title: 'Saved workbooks',
   loading: 'Loading workbooks',
   details: '{{timestamp}} · {{size}}',
-  kilobytes: '{{size}} KB',
-  megabytes: '{{size}} MB',
+  kilobytes: '{{size}}\u00a0KB',
+  megabytes: '{{size}}\u00a0MB',
   usage: '{{usedCount}} of {{maxCount}} workbooks kept on the server',
   empty: {
     title: 'No saved workbooks',

@@ -34,6 +34,7 @@ export const signIn = {
   serverUrl: 'Server address',
   offline: 'You’re offline. Connect to the internet to continue.',
   errors: {
+    unreachable: 'Couldn’t reach the server. Check its address and your connection.',
     email: 'Enter an email address, such as name@example.com',
     newPassword: 'Use at least {{minLength}} characters',
     resetCode: 'Enter the 8 digits from the email',

@@ -1,7 +1,7 @@
 import type { Schemas } from './apiTypes';
 
 /** Failures that the app detects itself. */
-export type ClientErrorCode =
+type ClientErrorCode =
   | 'cancelled'
   | 'timeout'
   | 'unreachable'

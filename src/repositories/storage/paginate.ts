@@ -1,6 +1,6 @@
 import chunk from 'lodash/chunk';
 
-export const PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 // The minimum applies to all but the last page of a list. It bounds one write to 2 pages for each
 // 751 records plus 1 for each list: 866 keys at the record limits, below the 999 of Android 11.

@@ -8,7 +8,7 @@ export const recordsEdited = createAction('records/edited', (changes: Partial<Re
   meta: { editedAt: Date.now() },
 }));
 
-export interface Synchronization {
+interface Synchronization {
   records: LocalRecords;
   userId?: string;
   cursor: string;

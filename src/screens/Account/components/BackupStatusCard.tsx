@@ -50,6 +50,8 @@ export function BackupStatusCard({ status, isOffline, isBusy, onSync }: BackupSt
       <Button
         icon={isOffline ? 'cloud-off-outline' : 'sync'}
         label={t(isOffline ? 'account.access.offline' : 'account.sync.label')}
+        variant={isOffline ? 'secondary' : 'primary'}
+        isDimmed={false}
         disabled={isOffline}
         isBusy={isBusy}
         onPress={onSync}

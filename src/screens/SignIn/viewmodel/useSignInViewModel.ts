@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { getBackupErrorMessage } from '../../../i18n/backupErrorMessage';
 import {
   MIN_PASSWORD_LENGTH,
@@ -95,6 +96,8 @@ export function useSignInViewModel() {
   }
 
   async function submitForm() {
+    // The keyboard would cover the errors of the lower fields.
+    Keyboard.dismiss();
     const { values, invalidFields } = validateSignIn(mode, input, defaultServerUrl);
     setErrors(Object.fromEntries(invalidFields.map(field => [field, getValidationMessage(field)])));
     if (invalidFields.length > 0 || isBusy || !isOnline) {
@@ -104,7 +107,10 @@ export function useSignInViewModel() {
     try {
       await sendForm(values);
     } catch (error) {
-      setErrors({ [getErrorTarget(error)]: getBackupErrorMessage(t, error) });
+      const message = hasErrorCode(error, 'unreachable', 'not_found', 'malformed_response')
+        ? t('signIn.errors.unreachable')
+        : getBackupErrorMessage(t, error);
+      setErrors({ [getErrorTarget(error)]: message });
     } finally {
       setIsBusy(false);
     }
