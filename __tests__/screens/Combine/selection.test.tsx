@@ -48,7 +48,9 @@ describe('operations', () => {
   it('enables every operation for two metrics with the same unit', async () => {
     await renderCombineScreen({ metrics: METRICS });
 
-    expect(screen.getAllByRole('radio', { disabled: false })).toHaveLength(4);
+    ['Overlay', 'Sum', 'Difference', 'A against B'].forEach(name => {
+      expect(screen.getByRole('radio', { name })).toBeEnabled();
+    });
   });
 
   it('disables A against B and shows the reason for three metrics', async () => {
