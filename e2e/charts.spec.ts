@@ -41,7 +41,7 @@ test('a horizontal drag shows the nearest bar in the headline until it is cleare
   page,
 }) => {
   await openChartScenario(page, ONE_WEEK, [{ range: '7d', accumulate: true }]);
-  await dragFinger(page, getPlot(page), { x: -70, y: 0 });
+  await dragFinger(page, getPlot(page), { x: -95, y: 0 });
   await expect(page.getByText('Mon 4 Jan1,300 ml')).toBeVisible();
 
   await page.getByRole('button', { name: 'Clear selection' }).click();

@@ -18,6 +18,8 @@ export interface PlotPoint {
   end: number;
   value: number;
   isPartial?: boolean;
+  /** A bar of value 0 is drawn as a thin line when this is positive. */
+  entryCount?: number;
 }
 
 export interface PlotLayer<Point extends PlotPoint = PlotPoint> {

@@ -14,7 +14,7 @@ export interface CardAppearance {
   title: string;
   /** An IconButton at the top right. */
   action?: ReactNode;
-  /** Limits the title and the headline to one line each. */
+  /** Gives the title and the headline exactly one line each, so that their height is constant. */
   isCompact?: boolean;
   /** Shows only the title and the headline. */
   isCollapsed?: boolean;
@@ -22,11 +22,14 @@ export interface CardAppearance {
 }
 
 interface ChartCardProps extends CardAppearance {
-  /** Default: a dash. */
   headline?: ValueParts;
   readout?: Readout;
   onClearReadout?(): void;
   children: ReactNode;
+}
+
+function preventBreaksAfterNumbers(text: string): string {
+  return text.replace(/(\d) /g, '$1\u00a0');
 }
 
 export function ChartCard({
@@ -47,7 +50,7 @@ export function ChartCard({
     <Card style={styles.card}>
       <View>
         {/* Stays in the layout under the readout, so the plot never moves under a finger. */}
-        <View aria-hidden={readout !== undefined} style={readout && styles.hidden}>
+        <View aria-hidden={readout !== undefined} style={[styles.heading, readout && styles.hidden]}>
           <Typography
             role="heading"
             variant="label"
@@ -55,12 +58,11 @@ export function ChartCard({
             numberOfLines={numberOfLines}
             style={styles.title}
           >
-            {title}
+            {preventBreaksAfterNumbers(title)}
           </Typography>
-          <Figure
-            {...(headline ?? { figure: t('common.noValue') })}
-            numberOfLines={numberOfLines}
-          />
+          {(headline || isCompact) && (
+            <Figure figure={t('common.noValue')} {...headline} numberOfLines={numberOfLines} />
+          )}
         </View>
         {readout && (
           <View style={styles.readout}>

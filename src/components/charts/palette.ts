@@ -9,12 +9,14 @@ export const PARTIAL_BAR_OPACITY = 0.45;
 export const SHADE_OPACITIES = [0.26, 0.44, 0.62, 0.8, 1];
 
 const { red, orange, amber, lime, green, teal, blue, indigo, violet, pink } = METRIC_COLOURS;
-const COLORS_BY_HUE: string[] = [red, orange, amber, lime, green, teal, blue, indigo, violet, pink];
-/** Coprime with the number of colours, so that none repeats. */
-const HUE_STRIDE = 3;
+/** Colours that are hard to distinguish share a group. */
+const HUE_GROUPS: string[][] = [[red, pink], [orange], [amber], [lime], [teal, green], [blue], [indigo, violet]];
+/** Coprime with the number of groups, so that none repeats. */
+const HUE_STRIDE = 2;
 
-/** The first slice has the metric's colour, and adjacent slices differ in hue. */
+/** The first slice has the metric's colour, and each other slice has a different hue. */
 export function getSliceColor(metricColor: string, index: number): string {
-  const hueIndex = COLORS_BY_HUE.indexOf(metricColor) + index * HUE_STRIDE;
-  return index === 0 ? metricColor : COLORS_BY_HUE[hueIndex % COLORS_BY_HUE.length];
+  const metricGroupIndex = HUE_GROUPS.findIndex(group => group.includes(metricColor));
+  const groupIndex = (metricGroupIndex + index * HUE_STRIDE) % HUE_GROUPS.length;
+  return index === 0 ? metricColor : HUE_GROUPS[groupIndex][0];
 }

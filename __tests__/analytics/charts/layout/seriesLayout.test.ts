@@ -64,6 +64,12 @@ describe('computeSeriesLayout', () => {
     expect(listTexts(frame.yLabels)).toEqual(['0', '30', '↓30']);
   });
 
+  it('draws a bar for a logged 0 but not for a day without entries', () => {
+    const { plot } = buildChartData('time', { range: 'all' }, { valuesByDate: { '2026-06-29': 0 } });
+    const [{ marks }] = computeSeriesLayout(plot, viewport).layers;
+    expect(marks.map(mark => mark.barPath !== '')).toEqual([true, false]);
+  });
+
   it('draws a week that the range cuts as a partial bar', () => {
     const { plot } = buildChartData(
       'time',

@@ -50,8 +50,8 @@ export interface BarSlot {
 }
 
 const BAR_WIDTH = { min: 1, minDecimated: 2.5, max: 44, maxForEntry: 8 };
-/** Keeps a small non-zero value visible. */
-const MIN_BAR_HEIGHT = 1.5;
+/** Distinguishes a small value or a logged 0 from a period without entries. */
+const MIN_BAR_HEIGHT = 2;
 const MAX_BAR_RADIUS = 4;
 const MIN_ROUNDED_BAR_WIDTH = 3;
 const DOT_RADIUS = 4.25;
@@ -59,14 +59,11 @@ const MIN_DOT_SPACING = 14;
 const MIN_REGULAR_LINE_SPACING = 2.5;
 
 function buildBarPath(x: number, width: number, baseY: number, y: number): string {
-  if (y === baseY) {
-    return '';
-  }
   const height = Math.max(Math.abs(y - baseY), MIN_BAR_HEIGHT);
   const radius = width < MIN_ROUNDED_BAR_WIDTH ? 0 : Math.min(MAX_BAR_RADIUS, width / 2, height);
   const left = x - width / 2;
   const right = x + width / 2;
-  return y < baseY
+  return y <= baseY
     ? buildRectanglePath({ left, right, top: baseY - height, bottom: baseY }, radius, 0)
     : buildRectanglePath({ left, right, top: baseY, bottom: baseY + height }, 0, radius);
 }
@@ -88,7 +85,8 @@ export function computeBarLayout<Point extends PlotPoint>(
     const offset = (slot.index - (slot.count - 1) / 2) * Math.min(slotWidth, width);
     const x = scaleX(getPointCenter(point)) + offset;
     const y = scaleY(point.value);
-    return { point, x, y, barPath: buildBarPath(x, width, baseY, y) };
+    const isEmpty = point.value === 0 && !point.entryCount;
+    return { point, x, y, barPath: isEmpty ? '' : buildBarPath(x, width, baseY, y) };
   });
   const [partialBarsPath, barsPath] = partition(marks, mark => mark.point.isPartial).map(group =>
     group.map(mark => mark.barPath).join(''),

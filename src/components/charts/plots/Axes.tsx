@@ -7,8 +7,8 @@ export function Axes({ frame, fontSize }: { frame: Frame; fontSize: number }) {
   const { colors } = useTheme();
   return (
     <>
-      <Path d={frame.gridPath} stroke={colors.border} />
-      <Path d={frame.baselinePath} stroke={colors.borderStrong} />
+      <Path d={frame.gridPath} fill="none" stroke={colors.border} />
+      <Path d={frame.baselinePath} fill="none" stroke={colors.borderStrong} />
       <AxisLabels labels={[...frame.xLabels, ...frame.yLabels]} fontSize={fontSize} />
     </>
   );

@@ -1,7 +1,6 @@
 import findLast from 'lodash/findLast';
 import range from 'lodash/range';
 import round from 'lodash/round';
-import sumBy from 'lodash/sumBy';
 import { removeFloatError } from '../../../analytics/charts/layout/valueTicks';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
@@ -10,6 +9,7 @@ const NAMED_EXPONENTS = [3, 6, 9, 12] as const;
 /** Labels outside these orders of magnitude use exponent notation. */
 const DECIMAL_EXPONENTS = { min: -5, max: 17 };
 const MAX_FRACTION_DIGITS = 12;
+const MIN_SAVED_CHARACTER_COUNT = 2;
 
 /** Returns the fewest fraction digits that show every one of values exactly. */
 function countFractionDigits(values: number[]): number {
@@ -45,7 +45,8 @@ export function formatNumberLabels(formatter: Formatter, values: number[]): stri
   }
   const suffix = i18n.t(`charts.magnitude.e${namedExponent}`);
   const compactLabels = formatScaledLabels(formatter, values, namedExponent, suffix);
-  return sumBy(compactLabels, 'length') < sumBy(plainLabels, 'length')
-    ? compactLabels
-    : plainLabels;
+  const isShorter = compactLabels.some(
+    (label, index) => plainLabels[index].length - label.length >= MIN_SAVED_CHARACTER_COUNT,
+  );
+  return isShorter ? compactLabels : plainLabels;
 }
