@@ -164,7 +164,7 @@ test('chart settings', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Minimum' }).fill('500');
   await page.getByRole('textbox', { name: 'Maximum' }).fill('400');
   await page.getByRole('button', { name: 'Save chart' }).click();
-  await captureScreen(page, 'chartSettings-error');
+  await captureScreen(page, 'chartSettings-error', { height: 1000 });
   await page.getByRole('button', { name: 'Delete chart' }).click();
   await captureScreen(page, 'chartSettings-delete');
 });

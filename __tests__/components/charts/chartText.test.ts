@@ -59,6 +59,7 @@ describe('chart headline', () => {
     ['Tuesday highest total', { type: 'days' }, WATER, [-300, -100]],
     ['1,000T ml a day on average', {}, WATER, [1e15]],
     ['-50 to -40 ml most often', { type: 'histogram' }, WATER, [-50, -45, 50]],
+    ['2 ml most often', { type: 'histogram' }, WATER, [2, 2, 3]],
     ['Monday most entries (tied)', { type: 'dayFrequency' }, WATER, [300, 100]],
     ['100–120 ml most often', { type: 'histogram' }, WATER, [100, 110, 300]],
     ['4 / 5 most often', { type: 'pie', grouping: 'none' }, { kind: 'rating' }, [4, 2, 4]],
@@ -67,6 +68,12 @@ describe('chart headline', () => {
   ])('is "%s" for %j', (expectedHeadline, options, metric, values) => {
     const { headline } = buildText(options, { metric, valuesByDate: assignRecentDates(values) });
     expect(joinValueParts(headline)).toBe(expectedHeadline);
+  });
+
+  it('omits a partial week from an average of weekly totals', () => {
+    const valuesByDate = { '2026-06-22': 700, '2026-06-29': 100 };
+    const { headline } = buildText({ grouping: 'week' }, { metric: WATER, valuesByDate });
+    expect(joinValueParts(headline)).toBe('700 ml in an average full week');
   });
 
   it('does not state a change per day when the points are days apart', () => {

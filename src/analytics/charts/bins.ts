@@ -5,6 +5,8 @@ import { computeExtent, type Extent } from './plotModel';
 /** Counts the values in [min, max), or the one value min when min equals max. */
 export interface Bin extends Extent {
   count: number;
+  /** Defined when the bin is not empty and all of its values are equal. */
+  onlyValue?: number;
 }
 
 /** Keeps a value on a boundary in the upper bin: (0.3 - 0.1) / 0.1 is 1.9999999999999998. */
@@ -18,14 +20,16 @@ export function computeEqualWidthBins(values: number[], binCount: number): Bin[]
   }
   const binWidth = (max - min) / binCount;
   const getEdge = (index: number) => (index === binCount ? max : min + index * binWidth);
-  const bins = times(binCount, index => ({
+  const bins: Bin[] = times(binCount, index => ({
     min: getEdge(index),
     max: getEdge(index + 1),
     count: 0,
   }));
   values.forEach(value => {
     const index = Math.floor((value - min) / binWidth + BIN_INDEX_TOLERANCE);
-    bins[Math.min(index, binCount - 1)].count++;
+    const bin = bins[Math.min(index, binCount - 1)];
+    bin.onlyValue = bin.count === 0 || bin.onlyValue === value ? value : undefined;
+    bin.count++;
   });
   return bins;
 }

@@ -50,7 +50,10 @@ export function ChartCard({
     <Card style={styles.card}>
       <View>
         {/* Stays in the layout under the readout, so the plot never moves under a finger. */}
-        <View aria-hidden={readout !== undefined} style={[styles.heading, readout && styles.hidden]}>
+        <View
+          aria-hidden={readout !== undefined}
+          style={[styles.heading, readout && styles.hidden]}
+        >
           <Typography
             role="heading"
             variant="label"

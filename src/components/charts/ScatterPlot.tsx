@@ -8,6 +8,7 @@ import {
 } from '../../analytics/charts/layout/scatterLayout';
 import type { ScatterPlotModel } from '../../analytics/charts/plotModel';
 import type { ScatterPoint } from '../../analytics/regression';
+import { useTheme } from '../../hooks/useTheme';
 import { useViewport } from './hooks/useViewport';
 import { ScatterCanvas } from './plots/ScatterCanvas';
 import { SelectionDot } from './plots/SelectionDot';
@@ -27,6 +28,7 @@ export function ScatterPlot<Point extends ScatterPoint>({
   height,
   ...selectionProps
 }: ScatterPlotProps<Point>) {
+  const { colors } = useTheme();
   const { viewport, onLayout } = useViewport(height, PLOT_MARGIN);
   const layout = useMemo(() => computeScatterLayout(model, viewport), [model, viewport]);
   const selectedMark = layout.marks.find(mark => mark.point === selectionProps.selectedPoint);
@@ -40,7 +42,7 @@ export function ScatterPlot<Point extends ScatterPoint>({
       <ScatterCanvas layout={layout} viewport={viewport} color={color} />
       {selectedMark && (
         <Svg width={viewport.width} height={viewport.height} style={StyleSheet.absoluteFill}>
-          <SelectionDot x={selectedMark.x} y={selectedMark.y} color={color} />
+          <SelectionDot x={selectedMark.x} y={selectedMark.y} color={colors.text} />
         </Svg>
       )}
     </TouchSurface>

@@ -10,7 +10,15 @@ export const SHADE_OPACITIES = [0.26, 0.44, 0.62, 0.8, 1];
 
 const { red, orange, amber, lime, green, teal, blue, indigo, violet, pink } = METRIC_COLOURS;
 /** Colours that are hard to distinguish share a group. */
-const HUE_GROUPS: string[][] = [[red, pink], [orange], [amber], [lime], [teal, green], [blue], [indigo, violet]];
+const HUE_GROUPS: string[][] = [
+  [red, pink],
+  [orange],
+  [amber],
+  [lime],
+  [teal, green],
+  [blue],
+  [indigo, violet],
+];
 /** Coprime with the number of groups, so that none repeats. */
 const HUE_STRIDE = 2;
 

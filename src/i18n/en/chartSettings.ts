@@ -3,7 +3,6 @@ export const chartSettings = {
   newTitle: 'New chart',
   preview: 'Preview',
   save: 'Save chart',
-  invalid: 'Check the filters before you save',
   type: {
     title: 'Chart type',
     short: { hourFrequency: 'Hour freq.', dayFrequency: 'Day freq.' },
@@ -38,7 +37,7 @@ export const chartSettings = {
     title: 'Filters',
     min: 'Minimum',
     max: 'Maximum',
-    noLimit: 'No limit',
+    anyValue: 'Any',
     minutes: 'min',
     answer: 'Answer',
     note: 'Note contains',
@@ -71,7 +70,7 @@ export const chartSettings = {
     },
   },
   comparison: { otherMeasurement: 'the other value', precedingRange: 'the range before' },
-  visible: { title: 'Visible', hint: 'Hidden charts stay one tap away, below the others' },
+  visible: { title: 'Visible', hint: 'Turn off to hide it and keep it' },
   delete: {
     label: 'Delete chart',
     title: 'Delete this chart?',

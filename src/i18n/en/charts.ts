@@ -52,6 +52,7 @@ export const charts = {
   headline: {
     average: 'on average',
     periodAverage: '{{period}} on average',
+    wholePeriodAverage: 'in an average full {{period}}',
     total: 'in total',
     overallChange: 'overall',
     latest: 'latest',
@@ -73,7 +74,7 @@ export const charts = {
     partial: '(partial)',
     movingAverage: '· average {{amount}}',
     precedingRange: '· {{amount}} before',
-    otherMeasurement: '· {{amount}}',
+    otherMeasurement: '· {{name}} {{amount}}',
   },
   legend: {
     goal: { atLeast: 'Goal {{amount}}', atMost: 'Goal: at most {{amount}}' },

@@ -19,8 +19,16 @@ import { useChartSettingsViewModel, useRouteHistory } from './viewmodel/useChart
 
 function ChartEditor({ history }: { history: MetricHistory }) {
   const { t } = useTranslation();
-  const { form, previewOptions, isNew, guard, deleteSheet, saveChart, confirmDelete } =
-    useChartSettingsViewModel(history.metric);
+  const {
+    form,
+    previewOptions,
+    filterScroll,
+    isNew,
+    guard,
+    deleteSheet,
+    saveChart,
+    confirmDelete,
+  } = useChartSettingsViewModel(history.metric);
   const deleteButton = (
     <IconButton
       icon="trash-can-outline"
@@ -35,12 +43,8 @@ function ChartEditor({ history }: { history: MetricHistory }) {
         title={t(isNew ? 'chartSettings.newTitle' : 'chartSettings.title')}
         actions={isNew ? undefined : deleteButton}
         pinnedContent={<ChartPreview history={history} options={previewOptions} />}
-        footer={
-          <>
-            {form.isRejected && <HelperText type="error" text={t('chartSettings.invalid')} />}
-            <Button label={t('chartSettings.save')} onPress={saveChart} />
-          </>
-        }
+        footer={<Button label={t('chartSettings.save')} onPress={saveChart} />}
+        scrollViewRef={filterScroll.scrollViewRef}
       >
         <TypeSection form={form} />
         <ValueSection form={form} />
@@ -49,7 +53,7 @@ function ChartEditor({ history }: { history: MetricHistory }) {
         </Section>
         <GroupingSection form={form} />
         {form.options.type === 'histogram' && <BinsSection form={form} />}
-        <FiltersSection form={form} />
+        <FiltersSection form={form} scroll={filterScroll} />
         <OptionsSection form={form} />
       </Screen>
       <ConfirmSheet

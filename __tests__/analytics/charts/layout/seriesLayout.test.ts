@@ -65,7 +65,11 @@ describe('computeSeriesLayout', () => {
   });
 
   it('draws a bar for a logged 0 but not for a day without entries', () => {
-    const { plot } = buildChartData('time', { range: 'all' }, { valuesByDate: { '2026-06-29': 0 } });
+    const { plot } = buildChartData(
+      'time',
+      { range: 'all' },
+      { valuesByDate: { '2026-06-29': 0 } },
+    );
     const [{ marks }] = computeSeriesLayout(plot, viewport).layers;
     expect(marks.map(mark => mark.barPath !== '')).toEqual([true, false]);
   });

@@ -21,11 +21,12 @@ export function computePieLayout(slices: PieSlice[], radius: number): PieSector[
     .value(slice => slice.value);
   const buildArc = arc().cornerRadius(CORNER_RADIUS);
   const ring = { innerRadius: radius * INNER_RADIUS_RATIO, outerRadius: radius };
-  return computeAngles(slices).map(({ data, startAngle, endAngle }) => ({
-    slice: data,
-    path: buildArc({ ...ring, startAngle, endAngle, padAngle: GAP_ANGLE }) ?? '',
-    endAngle,
-  }));
+  return computeAngles(slices).map(({ data, startAngle, endAngle }) => {
+    // A full gap would hide a thin slice.
+    const padAngle = Math.min(GAP_ANGLE, (endAngle - startAngle) / 4);
+    const path = buildArc({ ...ring, startAngle, endAngle, padAngle }) ?? '';
+    return { slice: data, path, endAngle };
+  });
 }
 
 /** position is relative to the centre. */

@@ -22,7 +22,8 @@ function Canvas({ layout, viewport, color }: ScatterCanvasProps) {
         <Path key={index} d={path} fill={color} fillOpacity={DOT_OPACITY} />
       ))}
       <Path
-        d={layout.trendPath} fill="none"
+        d={layout.trendPath}
+        fill="none"
         stroke={colors.textOnVariant}
         strokeWidth={1.75}
         strokeLinecap="round"

@@ -22,7 +22,8 @@ function Canvas({ layout, viewport, colors }: SeriesCanvasProps) {
         <LayerMarks key={index} shapes={shapes} color={colors[index]} />
       ))}
       <Path
-        d={layout.goalPath} fill="none"
+        d={layout.goalPath}
+        fill="none"
         stroke={theme.colors.textOnVariant}
         strokeWidth={1.25}
         strokeDasharray="4 4"

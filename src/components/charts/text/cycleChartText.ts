@@ -10,11 +10,18 @@ import { formatPointLabel, formatPointValue } from './pointText';
 import { appendCaption, formatQuantity } from './quantityText';
 import { findPeak, formatSummary } from './summaryText';
 
+/** Returns the names of the plotted value and the other value. */
+function listValueNames({ metric, options }: ChartContext): string[] {
+  const names = [metric.name, formatValue2Name(metric)];
+  return options.valueField === 1 ? names : names.reverse();
+}
+
 /** Returns the names of the series above and below the axis; none without the negative view. */
 export function listMirroredLabels(
-  { metric, options, formatter }: ChartContext,
+  context: ChartContext,
   { series, mirroredSeries }: CycleChartData,
 ): string[] {
+  const { options, formatter } = context;
   const rangeText = formatter.formatRange(options.range);
   const length = formatter.formatPeriodCount(countDays(series.range), 'day');
   const isRecentRange = typeof options.range === 'string' && options.range !== 'all';
@@ -22,10 +29,8 @@ export function listMirroredLabels(
     ? i18n.t('charts.legend.currentRange', { range: length })
     : rangeText;
   switch (mirroredSeries?.source) {
-    case 'otherMeasurement': {
-      const names = [metric.name, formatValue2Name(metric)];
-      return options.valueField === 1 ? names : names.reverse();
-    }
+    case 'otherMeasurement':
+      return listValueNames(context);
     case 'precedingRange':
       return [rangeLabel, i18n.t('charts.legend.precedingRange', { range: length })];
     case 'plottedValues':
@@ -36,7 +41,7 @@ export function listMirroredLabels(
 }
 
 function formatMirroredValue(
-  { formatter }: ChartContext,
+  context: ChartContext,
   { mirroredSeries, plot }: CycleChartData,
   { key }: SeriesPoint,
 ): string | undefined {
@@ -44,8 +49,11 @@ function formatMirroredValue(
   if (!mirroredSeries || !point || mirroredSeries.source === 'plottedValues') {
     return undefined;
   }
-  const amount = formatQuantity(formatter, point.value, mirroredSeries.quantity ?? plot.scales[0]);
-  return i18n.t(`charts.readout.${mirroredSeries.source}`, { amount });
+  const quantity = mirroredSeries.quantity ?? plot.scales[0];
+  return i18n.t(`charts.readout.${mirroredSeries.source}`, {
+    amount: formatQuantity(context.formatter, point.value, quantity),
+    name: listValueNames(context)[1],
+  });
 }
 
 export function buildCycleChartText(

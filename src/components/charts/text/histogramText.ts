@@ -1,9 +1,10 @@
+import type { Bin } from '../../../analytics/charts/bins';
 import type { HistogramData, HistogramPoint } from '../../../analytics/charts/histogram';
 import { i18n } from '../../../i18n/i18n';
-import { joinValueParts } from '../../../i18n/valueFormatter';
+import { joinValueParts, type ValueParts } from '../../../i18n/valueFormatter';
 import type { ChartContext, ChartText, Readout } from './chartContext';
 import { formatSeriesName } from './chartTitle';
-import { appendCaption, formatIntervalParts } from './quantityText';
+import { appendCaption, formatIntervalParts, formatQuantityParts } from './quantityText';
 import { findPeak, formatSummary } from './summaryText';
 
 /** Returns text such as "Number of days by daily total". */
@@ -21,9 +22,17 @@ export function buildHistogramText(
   const { formatter, options } = context;
   const { points } = plot.layers[0];
 
+  /** A bin that holds one whole number reads "2 times", not "2.0–2.1 times". */
+  function formatBinParts({ min, max, onlyValue }: Bin): ValueParts {
+    const namesValue = onlyValue !== undefined && Number.isInteger(onlyValue) && max - min <= 1;
+    return namesValue
+      ? formatQuantityParts(formatter, onlyValue, quantity)
+      : formatIntervalParts(formatter, { min, max }, quantity);
+  }
+
   function formatReadout({ bin }: HistogramPoint): Readout {
     return {
-      title: joinValueParts(formatIntervalParts(formatter, bin, quantity)),
+      title: joinValueParts(formatBinParts(bin)),
       headline: {
         figure: formatter.formatNumber(bin.count),
         unit: i18n.t(`charts.groupUnit.${options.grouping}`, { count: bin.count }),
@@ -33,7 +42,7 @@ export function buildHistogramText(
 
   const peak = findPeak(points, i18n.t('charts.headline.mostOften'));
   return {
-    headline: appendCaption(formatIntervalParts(formatter, peak.item.bin, quantity), peak.caption),
+    headline: appendCaption(formatBinParts(peak.item.bin), peak.caption),
     summary: formatSummary(context, points, formatReadout),
     formatReadout,
   };

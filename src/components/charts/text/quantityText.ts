@@ -76,11 +76,6 @@ export function formatIntervalParts(
   };
 }
 
-/** An average of true and false values is a share. */
-export function getAverageQuantity(quantity: Quantity): Quantity {
-  return quantity.type === 'boolean' ? { type: 'yesShare' } : quantity;
-}
-
 export function appendCaption({ figure, unit }: ValueParts, caption?: string): ValueParts {
   return { figure, unit: [unit, caption].filter(Boolean).join(' ') || undefined };
 }

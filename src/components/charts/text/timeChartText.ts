@@ -1,13 +1,15 @@
-import type { TimeChartData } from '../../../analytics/charts/timeChart';
-import { computeSeriesAverage, listTrackedPoints } from '../../../analytics/series';
+import type { Quantity } from '../../../analytics/charts/quantity';
+import { computeHeadlineAverage, type TimeChartData } from '../../../analytics/charts/timeChart';
+import { listTrackedPoints } from '../../../analytics/series';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { isNearlyEqual } from '../../../analytics/tolerance';
 import { i18n } from '../../../i18n/i18n';
 import { roundAverage, type ValueParts } from '../../../i18n/valueFormatter';
 import { getMeasurement } from '../../../models/measurement';
+import type { Period } from '../../../models/metric';
 import type { ChartContext, ChartText, Readout } from './chartContext';
 import { addSign, formatPointLabel, formatPointValue } from './pointText';
-import { appendCaption, formatQuantityParts, getAverageQuantity } from './quantityText';
+import { appendCaption, formatQuantityParts } from './quantityText';
 import { formatSummary } from './summaryText';
 
 /** A line of a level, such as weight, leads with its latest value instead of its average. */
@@ -27,12 +29,27 @@ function formatChangeCaption({ formatter }: ChartContext, { series, plot }: Time
   return i18n.t(change > 0 ? 'charts.headline.up' : 'charts.headline.down', { amount });
 }
 
+function formatAverageParts({ formatter }: ChartContext, average: number, quantity: Quantity) {
+  // An average of true and false values is a share.
+  const averageQuantity: Quantity = quantity.type === 'boolean' ? { type: 'yesShare' } : quantity;
+  return formatQuantityParts(formatter, roundAverage(average, quantity.unit), averageQuantity);
+}
+
+function formatRateCaption(period: Period, omitsPartialPeriods: boolean): string {
+  return omitsPartialPeriods
+    ? i18n.t('charts.headline.wholePeriodAverage', {
+        period: i18n.t(`charts.groupUnit.${period}_one`),
+      })
+    : i18n.t('charts.headline.periodAverage', { period: i18n.t(`common.perPeriod.${period}`) });
+}
+
 function formatAverage(context: ChartContext, { series, period, plot }: TimeChartData): ValueParts {
-  const average = roundAverage(computeSeriesAverage(series) ?? 0);
-  const parts = formatQuantityParts(context.formatter, average, getAverageQuantity(plot.scales[0]));
+  const { aggregate } = context.options;
+  const { average, omitsPartialPeriods } = computeHeadlineAverage(series, aggregate);
+  const parts = formatAverageParts(context, average, plot.scales[0]);
   const caption =
-    period && context.options.aggregate === 'sum'
-      ? i18n.t('charts.headline.periodAverage', { period: i18n.t(`common.perPeriod.${period}`) })
+    period && aggregate === 'sum'
+      ? formatRateCaption(period, omitsPartialPeriods)
       : i18n.t('charts.headline.average');
   return appendCaption(addSign(context, average, parts), caption);
 }
@@ -51,7 +68,7 @@ function formatHeadline(context: ChartContext, data: TimeChartData): ValueParts 
 }
 
 function formatMovingAverage(
-  { formatter }: ChartContext,
+  context: ChartContext,
   { series, plot }: TimeChartData,
   point: SeriesPoint,
 ): string | undefined {
@@ -59,8 +76,7 @@ function formatMovingAverage(
   if (!averagePoint) {
     return undefined;
   }
-  const quantity = getAverageQuantity(plot.scales[0]);
-  const amount = formatQuantityParts(formatter, roundAverage(averagePoint.value), quantity).figure;
+  const amount = formatAverageParts(context, averagePoint.value, plot.scales[0]).figure;
   return i18n.t('charts.readout.movingAverage', { amount });
 }
 

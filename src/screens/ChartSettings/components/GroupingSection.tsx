@@ -29,13 +29,15 @@ export function GroupingSection({ form }: ChartFormProps) {
       {showsGrouping && (
         <View role="radiogroup" aria-label={title} style={styles.chips}>
           {GROUPINGS.map(grouping => (
-            <Chip
-              key={grouping}
-              label={t(`chartSettings.grouping.${grouping}`)}
-              isSelected={grouping === options.grouping}
-              disabled={grouping === 'none' && isEventChart(metric, options)}
-              onPress={() => form.selectGrouping(grouping)}
-            />
+            <View key={grouping} style={styles.chipCell}>
+              <Chip
+                label={t(`chartSettings.grouping.${grouping}`)}
+                isSelected={grouping === options.grouping}
+                disabled={grouping === 'none' && isEventChart(metric, options)}
+                onPress={() => form.selectGrouping(grouping)}
+                style={styles.chip}
+              />
+            </View>
           ))}
         </View>
       )}

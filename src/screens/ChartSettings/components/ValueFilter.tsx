@@ -18,14 +18,11 @@ const BOUNDS_BY_ANSWER = {
 };
 
 /** The minimum and maximum of an entry's value, in the form that suits its kind. */
-export function ValueFilter({ form }: ChartFormProps) {
+export function ValueFilter({ form, onFocus }: ChartFormProps & { onFocus(): void }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { bounds, errors, updateBounds } = form;
   const { kind, unit } = form.measurement;
-  if (kind === 'event') {
-    return null;
-  }
   if (kind === 'boolean') {
     return (
       <SegmentedControl
@@ -41,15 +38,15 @@ export function ValueFilter({ form }: ChartFormProps) {
       {FILTER_BOUNDS.map(bound => (
         <TextField
           key={bound}
-          ref={form.registerInput(bound)}
           label={t(`chartSettings.filters.${bound}`)}
-          placeholder={t('chartSettings.filters.noLimit')}
+          placeholder={t('chartSettings.filters.anyValue')}
           suffix={kind === 'duration' ? t('chartSettings.filters.minutes') : unit}
           keyboardType={KEYBOARD_TYPE}
           returnKeyType="done"
           autoCorrect={false}
           value={bounds[bound]}
           error={errors[bound]}
+          onFocus={onFocus}
           onChangeText={text => updateBounds({ [bound]: text })}
           style={styles.bound}
         />

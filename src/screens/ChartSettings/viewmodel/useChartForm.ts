@@ -1,7 +1,5 @@
-import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
-import { useMemo, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { useMemo, useState } from 'react';
 import { resolveChartOptions } from '../../../analytics/charts/availability';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ChartOptions, ChartType, Grouping } from '../../../models/chartConfig';
@@ -9,11 +7,9 @@ import { getMeasurement, type ValueField } from '../../../models/measurement';
 import type { Metric } from '../../../models/metric';
 import {
   createChartDraft,
-  FILTER_BOUNDS,
   suggestGrouping,
   type BoundTexts,
   type ChartDraft,
-  type FilterBound,
 } from '../services/chartDraft';
 import { parseChartDraft } from '../services/parseChartDraft';
 
@@ -24,8 +20,6 @@ export function useChartForm(metric: Metric, initialOptions: ChartOptions) {
   );
   const [draft, setDraft] = useState(initialDraft);
   const [selectedGrouping, setSelectedGrouping] = useState<Grouping>();
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const inputsByBound = useRef<Partial<Record<FilterBound, TextInput | null>>>({});
 
   const { options, errors } = useMemo(
     () => parseChartDraft(metric, draft, formatter),
@@ -46,7 +40,6 @@ export function useChartForm(metric: Metric, initialOptions: ChartOptions) {
     options,
     errors,
     hasChanges: !isEqual(draft, initialDraft),
-    isRejected: isSubmitted && !isEmpty(errors),
     updateDraft,
     /** Also changes the grouping, unless the user has selected one. */
     selectType(type: ChartType) {
@@ -64,19 +57,6 @@ export function useChartForm(metric: Metric, initialOptions: ChartOptions) {
       updateDraft({
         boundsByField: { ...draft.boundsByField, [options.valueField]: { ...bounds, ...changes } },
       });
-    },
-    /** Returns the ref for the input that submitForm focuses when bound is invalid. */
-    registerInput: (bound: FilterBound) => (input: TextInput | null) => {
-      inputsByBound.current[bound] = input;
-    },
-    /** Returns whether the form is valid. */
-    submitForm(): boolean {
-      setIsSubmitted(true);
-      const invalidBound = FILTER_BOUNDS.find(bound => bound in errors);
-      if (invalidBound) {
-        inputsByBound.current[invalidBound]?.focus();
-      }
-      return isEmpty(errors);
     },
   };
 }

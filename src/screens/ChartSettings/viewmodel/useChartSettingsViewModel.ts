@@ -10,6 +10,7 @@ import { selectChart } from '../../../store/selectors/chartSelectors';
 import { selectSettings } from '../../../store/slices/settingsSlice';
 import { createChart, deleteChart, updateChart } from '../../../store/thunks/chartThunks';
 import { useChartForm } from './useChartForm';
+import { useFilterScroll } from './useFilterScroll';
 import { useThrottledValue } from './useThrottledValue';
 
 const PREVIEW_INTERVAL_MS = 150;
@@ -31,15 +32,17 @@ export function useChartSettingsViewModel(metric: Metric) {
   const form = useChartForm(metric, savedChart ?? buildTrendChart(metric, 1, defaultRange));
   const previewOptions = useThrottledValue(form.options, PREVIEW_INTERVAL_MS);
   const { guard, hasExited, exitEditor } = useEditorExit(form.hasChanges);
+  const filterScroll = useFilterScroll();
   const deleteSheet = useSheet();
 
   function saveChart() {
     if (hasExited()) {
       return;
     }
-    const isValid = form.submitForm();
-    haptics.playFeedback(isValid ? 'success' : 'error');
-    if (!isValid) {
+    const [invalidField] = Object.keys(form.errors);
+    haptics.playFeedback(invalidField ? 'error' : 'success');
+    if (invalidField) {
+      filterScroll.scrollToRow(invalidField === 'weekdays' ? 'weekdays' : 'bounds');
       return;
     }
     if (isNew) {
@@ -57,5 +60,14 @@ export function useChartSettingsViewModel(metric: Metric) {
     exitEditor(navigation.goBack);
   }
 
-  return { form, previewOptions, isNew, guard, deleteSheet, saveChart, confirmDelete };
+  return {
+    form,
+    previewOptions,
+    filterScroll,
+    isNew,
+    guard,
+    deleteSheet,
+    saveChart,
+    confirmDelete,
+  };
 }
