@@ -1,18 +1,11 @@
 import { test, type Page } from '@playwright/test';
-import { buildMetric } from '../../test/builders';
+import { buildEntry, buildMetric } from '../../test/builders';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton, selectOption } from '../support/controls';
 import { openApp } from '../support/openApp';
 import { openAppWithRecords } from '../support/seedApp';
 
 const FULL_FORM = { height: 1500 };
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).first().click();
-}
-
-async function selectOption(page: Page, name: string) {
-  await page.getByRole('radio', { name, exact: true }).first().click();
-}
 
 async function openDemoEntryEditor(page: Page, metricName: string) {
   await openApp(page, '/?demo');
@@ -47,21 +40,21 @@ test('metric editor: locked kinds', async ({ page }) => {
 
 test('entry editor: number', async ({ page }) => {
   await openDemoEntryEditor(page, 'Water');
-  await page.keyboard.type('350');
+  await page.getByRole('textbox', { name: 'Value' }).fill('350');
   await captureScreen(page, 'entryEditor-number');
   await captureScreen(page, 'entryEditor-number-short', { height: 548 });
 });
 
 test('entry editor: two numbers', async ({ page }) => {
   await openDemoEntryEditor(page, 'Blood pressure');
-  await page.keyboard.type('128');
+  await page.getByRole('textbox', { name: 'Value' }).fill('128');
   await page.getByRole('textbox', { name: 'Diastolic' }).fill('85');
   await captureScreen(page, 'entryEditor-twoNumbers');
 });
 
 test('entry editor: number and duration', async ({ page }) => {
   await openDemoEntryEditor(page, 'Running');
-  await page.keyboard.type('5.2');
+  await page.getByRole('textbox', { name: 'Value' }).fill('5.2');
   await page.getByRole('textbox', { name: 'Time, Minutes' }).fill('28');
   await captureScreen(page, 'entryEditor-numberAndDuration');
 });
@@ -121,4 +114,28 @@ test('entry editor: long text', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Paid by' }).fill('1234567.89');
   await page.getByRole('textbox', { name: 'Value' }).fill('1234567.89');
   await captureScreen(page, 'entryEditor-longText');
+});
+
+test('entry editor: saved entry', async ({ page }) => {
+  const metric = buildMetric({ name: 'Weight', unit: 'kg', aggregate: 'avg' });
+  const entry = buildEntry({
+    metricId: metric.id,
+    timestamp: '2027-01-09T00:30:00.000Z',
+    value1: 78.4,
+    note: 'After a late dinner',
+  });
+  await openAppWithRecords(page, { metrics: [metric], entries: [entry] }, { dayStartHour: 4 });
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await page.getByText('After a late dinner').click();
+  await captureScreen(page, 'entryEditor-saved');
+});
+
+test('entry editor: forgotten timer', async ({ page }) => {
+  await openAppWithRecords(page, { metrics: [buildMetric({ name: 'Reading', kind: 'duration' })] });
+  await pressButton(page, /^Add entry/);
+  await selectOption(page, 'Timer');
+  await pressButton(page, 'Start timer');
+  await page.clock.setSystemTime('2027-01-17T20:15:30.000Z');
+  await pressButton(page, 'Stop timer');
+  await captureScreen(page, 'entryEditor-timerTooLong');
 });

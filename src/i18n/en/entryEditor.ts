@@ -43,13 +43,15 @@ export const entryEditor = {
     progress: 'Goal progress',
     otherPeriod: { day: 'that day', week: 'that week', month: 'that month' },
     target: { atLeast: '{{amount}}', atMost: 'max. {{amount}}' },
-    current: '{{figure}} of {{target}} so far {{period}}',
-    projected: {
-      sum: 'Brings {{period}} to {{figure}} of {{target}}',
-      avg: 'Makes {{period}}’s average {{figure}} · goal {{target}}',
+    hint: {
+      unchanged: '{{figure}} of {{target}} so far {{period}}',
+      total: 'Brings {{period}} to {{figure}} of {{target}}',
+      exceeded: 'Brings {{period}} to {{figure}} · {{overrun}} over',
+      average: 'Makes {{period}}’s average {{figure}} · goal {{target}}',
+      met: 'Meets your {{amount}} goal',
+      countMet: 'Meets your goal for {{period}}',
+      countAlreadyMet: 'Your goal for {{period}} is already met',
     },
-    met: 'Meets your {{amount}} goal',
-    countMet: 'Meets your goal for {{period}}',
   },
   errors: {
     required: {

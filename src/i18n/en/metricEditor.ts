@@ -2,7 +2,7 @@ export const metricEditor = {
   newTitle: 'New metric',
   save: 'Save metric',
   name: 'Name',
-  namePlaceholder: 'What do you want to track?',
+  namePlaceholder: 'Water, mood, steps…',
   duplicateName: 'You already have a metric with this name.',
   appearance: 'Icon and colour',
   icon: {
@@ -40,7 +40,7 @@ export const metricEditor = {
   unit: 'Unit',
   unitPlaceholder: 'kg, km, €…',
   aggregate: { title: 'Several entries', sum: 'Add up', avg: 'Average' },
-  dayAttribution: { title: 'Overnight counts on', start: 'Start day', end: 'End day' },
+  dayAttribution: { title: 'Counts on', start: 'Start day', end: 'End day' },
   value2: {
     title: 'Second measurement',
     hint: 'One more value with each entry',

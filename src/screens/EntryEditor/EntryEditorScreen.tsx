@@ -12,7 +12,7 @@ import { NoteField } from './components/NoteField';
 import { RangeFields } from './components/RangeFields';
 import { SecondValue } from './components/SecondValue';
 import { TimeFields } from './components/TimeFields';
-import { TimerDetails, TimerDisplay } from './components/Timer';
+import { Timer } from './components/Timer';
 import { useEntryEditorViewModel } from './viewmodel/useEntryEditorViewModel';
 import { useEntrySource, type EntrySource } from './viewmodel/useEntrySource';
 
@@ -20,7 +20,6 @@ function EntryEditor({ source }: { source: EntrySource }) {
   const { t } = useTranslation();
   const viewModel = useEntryEditorViewModel(source);
   const { durationMode } = viewModel.form;
-  const isTimer = durationMode === 'timer';
   const isRange = durationMode === 'range';
   return (
     <>
@@ -39,12 +38,12 @@ function EntryEditor({ source }: { source: EntrySource }) {
         }
         footer={<EntryFooter viewModel={viewModel} />}
       >
-        {isTimer ? <TimerDisplay viewModel={viewModel} /> : <FirstValue viewModel={viewModel} />}
         {durationMode && <DurationModeSelector viewModel={viewModel} />}
-        {isTimer ? (
-          <TimerDetails viewModel={viewModel} />
+        {durationMode === 'timer' ? (
+          <Timer viewModel={viewModel} />
         ) : (
           <>
+            <FirstValue viewModel={viewModel} />
             {isRange ? (
               <RangeFields viewModel={viewModel} />
             ) : (

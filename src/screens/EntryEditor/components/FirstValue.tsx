@@ -6,9 +6,11 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { textVariants } from '../../../theme';
+import { requiresNumberPad } from '../services/numberPad';
 import { EVENT_BADGE_SIZE, useStyles } from '../styles/FirstValue.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
 import { SignButton } from './SignButton';
+import { useIsCompactWindow } from './useIsCompactWindow';
 import { ValueInputGroup } from './ValueInputGroup';
 
 function LargeValue({ viewModel }: EntryEditorProps) {
@@ -54,9 +56,11 @@ function Caption({ viewModel: { form, hint } }: EntryEditorProps) {
 export function FirstValue({ viewModel }: EntryEditorProps) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompactWindow();
   const { metric, hint } = viewModel;
+  const hasNumberPad = [metric.kind, metric.value2Kind].some(requiresNumberPad);
   return (
-    <View style={styles.container}>
+    <View style={[!isCompact && styles.padded, !hasNumberPad && styles.expanded]}>
       <View style={styles.valueRow}>
         <LargeValue viewModel={viewModel} />
       </View>

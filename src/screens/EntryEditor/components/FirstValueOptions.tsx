@@ -6,6 +6,9 @@ import { useStyles } from '../styles/FirstValueOptions.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
 import { ValueTiles } from './ValueTiles';
 
+/** A longer unit is omitted from the chips, so that they fit on one line. */
+const MAX_CHIP_UNIT_LENGTH = 3;
+
 /** Sets value 1 with one press: the possible values of its kind, or the recent ones. */
 export function FirstValueOptions({ viewModel }: EntryEditorProps) {
   const styles = useStyles();
@@ -25,12 +28,14 @@ export function FirstValueOptions({ viewModel }: EntryEditorProps) {
   if (metric.kind === 'event' || recentValues.length === 0) {
     return null;
   }
+  const { kind, unit = '' } = metric;
+  const chipUnit = unit.length <= MAX_CHIP_UNIT_LENGTH ? unit : undefined;
   return (
     <View role="radiogroup" aria-label={t('entryEditor.recentValues')} style={styles.chips}>
       {recentValues.map(value => (
         <Chip
           key={value}
-          label={formatValue(value, metric)}
+          label={formatValue(value, { kind, unit: chipUnit })}
           isSelected={value === form.fields.value1}
           onPress={() => inputs.selectValue('value1', value)}
         />

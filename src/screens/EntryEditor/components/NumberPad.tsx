@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { PAD_ROWS, type PadKey } from '../services/numberPad';
-import { COMPACT_WINDOW_HEIGHT, useStyles } from '../styles/NumberPad.styles';
+import { useStyles } from '../styles/NumberPad.styles';
+import { useIsCompactWindow } from './useIsCompactWindow';
 
 interface NumberPadProps {
   onKeyPress(key: PadKey): void;
@@ -15,7 +16,7 @@ export function NumberPad({ onKeyPress, onLayout }: NumberPadProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter().locale;
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
 
   function renderKey(key: (typeof PAD_ROWS)[number][number]) {
     const isDigit = key !== 'separator' && key !== 'backspace';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ElapsedTime } from '../../../components/ElapsedTime';
-import { HelperText } from '../../../components/HelperText';
+import { MetricBadge } from '../../../components/MetricBadge';
 import { Typography, type TypographyProps } from '../../../components/Typography';
 import { formatStopwatch } from '../../../i18n/formatDuration';
-import { useStyles } from '../styles/FirstValue.styles';
+import { BADGE_SIZE, useStyles } from '../styles/Timer.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
 
 const DISPLAY_PROPS: TypographyProps = {
@@ -15,51 +15,45 @@ const DISPLAY_PROPS: TypographyProps = {
   adjustsFontSizeToFit: true,
 };
 
-/** Replaces FirstValue in timer mode. */
-export function TimerDisplay({ viewModel: { timer, form } }: EntryEditorProps) {
+export function Timer({ viewModel: { metric, timer, form } }: EntryEditorProps) {
   const styles = useStyles();
-  const stoppedSeconds = timer.status === 'stopped' ? form.fields.value1 : undefined;
+  const { t } = useTranslation();
+  const isRunning = timer.status === 'running';
+  const isStopped = timer.status === 'stopped';
   return (
-    <View style={styles.container}>
-      <View style={styles.valueRow}>
-        {timer.status === 'running' && timer.timerStart ? (
+    <>
+      <View style={styles.display}>
+        <MetricBadge metric={metric} size={BADGE_SIZE} />
+        {isRunning && timer.timerStart ? (
           <ElapsedTime startTimestamp={timer.timerStart} {...DISPLAY_PROPS} />
         ) : (
           <Typography color="textSecondary" {...DISPLAY_PROPS}>
-            {formatStopwatch(stoppedSeconds ?? 0)}
+            {formatStopwatch(isStopped ? form.fields.value1 ?? 0 : 0)}
           </Typography>
         )}
-      </View>
-      <View style={styles.caption}>
-        <Typography variant="bodySmall" color="textSecondary" align="center">
+        <Typography weight="medium" align="center">
           {timer.statusText}
         </Typography>
+        <Typography variant="bodySmall" color="textSecondary" align="center" style={styles.hint}>
+          {t(isStopped ? 'entryEditor.timer.stoppedHint' : 'entryEditor.timer.hint')}
+        </Typography>
       </View>
-    </View>
-  );
-}
-
-export function TimerDetails({ viewModel: { timer } }: EntryEditorProps) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <HelperText
-        text={t(`entryEditor.timer.${timer.status === 'stopped' ? 'stoppedHint' : 'hint'}`)}
-      />
-      {timer.status === 'running' && (
-        <Button
-          variant="secondary"
-          label={t('entryEditor.timer.discard')}
-          onPress={() => timer.discardSheet.open()}
+      <View style={styles.actions}>
+        {isRunning && (
+          <Button
+            variant="text"
+            label={t('entryEditor.timer.discard')}
+            onPress={() => timer.discardSheet.open()}
+          />
+        )}
+        <ConfirmSheet
+          sheet={timer.discardSheet}
+          title={t('entryEditor.timer.discardTitle')}
+          message={t('entryEditor.timer.discardMessage')}
+          confirmLabel={t('common.discard.confirm')}
+          onConfirm={timer.removeTimer}
         />
-      )}
-      <ConfirmSheet
-        sheet={timer.discardSheet}
-        title={t('entryEditor.timer.discardTitle')}
-        message={t('entryEditor.timer.discardMessage')}
-        confirmLabel={t('common.discard.confirm')}
-        onConfirm={timer.removeTimer}
-      />
+      </View>
     </>
   );
 }

@@ -17,9 +17,13 @@ interface ValueInputProps {
   placeholder?: string;
   fontSize: number;
   isInvalid: boolean;
+  isPadVisible: boolean;
 }
 
-/** A text input as wide as its text. The number pad replaces its on-screen keyboard. */
+/**
+ * A text input as wide as its text. The number pad replaces its on-screen keyboard and edits the end
+ * of the text, so a caret is drawn there in place of the native one.
+ */
 export function ValueInput({
   inputs,
   valueKey,
@@ -29,13 +33,15 @@ export function ValueInput({
   placeholder = '0',
   fontSize,
   isInvalid,
+  isPadVisible,
 }: ValueInputProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const text = inputs.getText(valueKey, part);
   const isActive = inputs.isActive(valueKey, part);
-  const isSelected = isActive && inputs.activeInput?.isSelected && text !== '';
+  const isPadTarget = isActive && isPadVisible;
+  const isSelected = isPadTarget && inputs.activeInput?.isSelected && text !== '';
 
   useEffect(() => {
     if (isActive) {
@@ -90,7 +96,7 @@ export function ValueInput({
           onChangeText={changedText => inputs.changeText(valueKey, part, changedText)}
           onFocus={activateInput}
         />
-        {isActive && <View style={[styles.underline, isInvalid && styles.invalidUnderline]} />}
+        {isPadTarget && !isSelected && <View style={styles.caret} />}
       </View>
       {unit !== undefined && (
         <Typography

@@ -75,6 +75,7 @@ export function ValueInputGroup({ viewModel, valueKey, maxFontSize, style }: Val
           valueKey={valueKey}
           fontSize={clamp(fittedFontSize, MIN_FONT_SIZE, maxFontSize)}
           isInvalid={form.errors[valueKey] !== undefined}
+          isPadVisible={viewModel.isPadVisible}
           {...description}
         />
       ))}

@@ -1,3 +1,5 @@
+import type { MetricKind } from '../../../models/metric';
+
 export const PAD_ROWS = [
   ['1', '2', '3'],
   ['4', '5', '6'],
@@ -10,6 +12,11 @@ export type PadKey = (typeof PAD_ROWS)[number][number] | 'clear';
 
 /** A double keeps every decimal number of up to 15 digits. */
 const MAX_DIGIT_COUNT = 15;
+
+/** The other kinds are entered with buttons. */
+export function requiresNumberPad(kind: MetricKind | undefined): boolean {
+  return kind === 'number' || kind === 'duration';
+}
 
 /** Returns text after a key press. Keys act on the end of the text. */
 export function applyPadKey(text: string, key: PadKey, decimalSeparator: string): string {

@@ -3,18 +3,41 @@ import type { DayIndex } from '../../../analytics/day';
 import { satisfiesGoal } from '../../../analytics/goals';
 import { getEntryOverview, type MetricHistory } from '../../../analytics/history';
 import { getPeriodRange } from '../../../analytics/periods';
-import { aggregateTotal, groupByPeriod } from '../../../analytics/totals';
+import { aggregateTotal, groupByPeriod, type Total } from '../../../analytics/totals';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
 import { joinValueParts, roundAverage } from '../../../i18n/valueFormatter';
-import { getMeasurement } from '../../../models/measurement';
-import { getGoal } from '../../../models/metric';
+import { getMeasurement, type Measurement } from '../../../models/measurement';
+import { getGoal, type Goal } from '../../../models/metric';
 
 export interface ValueHint {
   text: string;
   isGoalMet?: boolean;
   /** The period's total divided by the goal. Undefined for an average. */
   goalFraction?: number;
+}
+
+function getHintType(
+  goal: Goal,
+  { kind, aggregate }: Measurement,
+  previousTotal: Total,
+  periodValue: number,
+) {
+  const isSatisfied = satisfiesGoal(periodValue, goal);
+  const isMetByOneEntry = isSatisfied && previousTotal.entryCount === 0;
+  if (aggregate === 'avg') {
+    return isMetByOneEntry ? 'met' : 'average';
+  }
+  if (periodValue === previousTotal.sum) {
+    return 'unchanged';
+  }
+  if (goal.direction === 'atMost') {
+    return isSatisfied ? 'total' : 'exceeded';
+  }
+  if (isSatisfied && (kind === 'boolean' || kind === 'event')) {
+    return satisfiesGoal(previousTotal.sum, goal) ? 'countAlreadyMet' : 'countMet';
+  }
+  return isMetByOneEntry ? 'met' : 'total';
 }
 
 /**
@@ -36,34 +59,29 @@ export function buildGoalHint(
   }
 
   const range = getPeriodRange(calendar, goal.period, day);
-  const [{ sum, entryCount }] = groupByPeriod(history, goal.period, { range });
-  const total = { sum: sum + (value ?? 0), entryCount: entryCount + 1 };
+  const [previousTotal] = groupByPeriod(history, goal.period, { range });
+  const total = { sum: previousTotal.sum + (value ?? 0), entryCount: previousTotal.entryCount + 1 };
   const periodValue = aggregateTotal(total, measurement.aggregate) ?? 0;
-  const goalFraction = isSum && goal.value > 0 ? periodValue / goal.value : undefined;
 
   const isCurrentPeriod = range.firstDay <= calendar.today && calendar.today <= range.lastDay;
-  const shownValue = isSum || entryCount === 0 ? periodValue : roundAverage(periodValue);
+  const shownValue = isSum || total.entryCount === 1 ? periodValue : roundAverage(periodValue);
   const amount = formatAmount(goal.value, measurement);
   const textOptions = {
     amount,
+    overrun: formatAmount(periodValue - goal.value, measurement),
     figure: formatAmountParts(shownValue, measurement).figure,
     target: i18n.t(`entryEditor.goal.target.${goal.direction}`, { amount }),
     period: isCurrentPeriod
       ? i18n.t(`common.currentPeriod.${goal.period}`)
       : i18n.t(`entryEditor.goal.otherPeriod.${goal.period}`),
   };
-  if (isSum && !value) {
-    return { text: i18n.t('entryEditor.goal.current', textOptions), goalFraction };
-  }
-
-  // A total below an atMost goal is only on track, because later entries can exceed the goal.
-  const isGoalMet = satisfiesGoal(periodValue, goal) && !(isSum && goal.direction === 'atMost');
-  const isCount = metric.kind === 'boolean' || metric.kind === 'event';
-  const text =
-    isGoalMet && entryCount === 0
-      ? i18n.t(isCount ? 'entryEditor.goal.countMet' : 'entryEditor.goal.met', textOptions)
-      : i18n.t(`entryEditor.goal.projected.${measurement.aggregate}`, textOptions);
-  return { text, isGoalMet, goalFraction };
+  const hintType = getHintType(goal, measurement, previousTotal, periodValue);
+  return {
+    text: i18n.t(`entryEditor.goal.hint.${hintType}`, textOptions),
+    // A total below an atMost goal is only on track, because later entries can exceed the goal.
+    isGoalMet: satisfiesGoal(periodValue, goal) && !(isSum && goal.direction === 'atMost'),
+    goalFraction: isSum && goal.value > 0 ? periodValue / goal.value : undefined,
+  };
 }
 
 export function buildLastEntryHint(history: MetricHistory, formatter: Formatter): ValueHint {

@@ -1,13 +1,15 @@
 import { createStyles } from '../../../hooks/useTheme';
 import { textVariants } from '../../../theme';
 
-export const EVENT_BADGE_SIZE = 72;
+export const EVENT_BADGE_SIZE = 96;
 
 const VALUE_ROW_HEIGHT = 80;
 
-// The minimum heights keep the controls below in place when the value, its hint or the mode changes.
-export const useStyles = createStyles(({ spacing, size }) => ({
-  container: { gap: spacing.xs },
+// The minimum heights keep the controls below in place when the value or its hint changes.
+export const useStyles = createStyles(({ colors, spacing, size }) => ({
+  padded: { paddingVertical: spacing.sm },
+  // Moves the controls below the value down, within reach of the thumb.
+  expanded: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
   valueRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -21,5 +23,5 @@ export const useStyles = createStyles(({ spacing, size }) => ({
     gap: spacing.sm,
     minHeight: textVariants.bodySmall.lineHeight + spacing.sm + size.progressBar,
   },
-  progressBar: { width: '50%' },
+  progressBar: { width: '50%', backgroundColor: colors.border },
 }));

@@ -1,12 +1,9 @@
 import { createStyles } from '../../../hooks/useTheme';
 
-/** In a shorter window, keys shrink to the minimum touch target. */
-export const COMPACT_WINDOW_HEIGHT = 820;
-
 const KEY_GAP = 6;
 
 export const useStyles = createStyles(({ colors, spacing, radius, size }) => ({
-  pad: { gap: KEY_GAP },
+  pad: { gap: KEY_GAP, marginBottom: spacing.xs },
   row: { flexDirection: 'row', gap: KEY_GAP },
   key: {
     flex: 1,

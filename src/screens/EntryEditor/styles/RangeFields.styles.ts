@@ -10,6 +10,7 @@ export const useStyles = createStyles(({ spacing, size }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     minHeight: size.row,
+    paddingVertical: spacing.xs,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },

@@ -10,7 +10,7 @@ import {
 } from '../../../i18n/valueText';
 import type { Metric, MetricKind } from '../../../models/metric';
 import type { DurationMode, ValueKey } from '../services/entryDraft';
-import { applyPadKey, type PadKey } from '../services/numberPad';
+import { applyPadKey, requiresNumberPad, type PadKey } from '../services/numberPad';
 import type { EntryForm } from './useEntryForm';
 
 /** The input that the number pad edits. */
@@ -21,9 +21,8 @@ interface ActiveInput {
   isSelected: boolean;
 }
 
-/** Returns undefined for the kinds that have buttons instead of digits. */
 function getFirstInput(valueKey: ValueKey, kind?: MetricKind): ActiveInput | undefined {
-  if (kind !== 'number' && kind !== 'duration') {
+  if (!requiresNumberPad(kind)) {
     return undefined;
   }
   return { valueKey, part: kind === 'number' ? 'number' : 'minutes', isSelected: true };

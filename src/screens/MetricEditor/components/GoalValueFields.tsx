@@ -58,7 +58,7 @@ export function GoalDurationFields({ form }: MetricFormProps) {
             placeholder="0"
             inputMode="decimal"
             suffix={t(`entryEditor.partUnit.${part}`)}
-            style={styles.durationField}
+            style={styles[part]}
             value={text[part]}
             onChangeText={partText => form.updateGoal({ text: { ...text, [part]: partText } })}
           />

@@ -9,7 +9,7 @@ import type { MetricFormProps } from '../viewmodel/useMetricForm';
 import { AggregateRow } from './AggregateRow';
 import { FormRow } from './FormRow';
 import { KindSelector } from './KindSelector';
-import { SecondMeasurementGroup } from './SecondMeasurementGroup';
+import { SecondMeasurementFields } from './SecondMeasurementFields';
 import { UnitRow } from './UnitRow';
 
 const DAY_ATTRIBUTIONS: DayAttribution[] = ['start', 'end'];
@@ -49,7 +49,7 @@ export function MeasurementSection({ form }: MetricFormProps) {
           )}
         </ListGroup>
       )}
-      <SecondMeasurementGroup form={form} />
+      <SecondMeasurementFields form={form} />
     </Section>
   );
 }
