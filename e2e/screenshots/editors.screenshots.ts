@@ -1,4 +1,5 @@
 import { test, type Page } from '@playwright/test';
+import { MS_PER_DAY } from '../../src/utils/time';
 import { buildEntry, buildMetric } from '../../test/builders';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton, selectOption } from '../support/controls';
@@ -135,7 +136,7 @@ test('entry editor: forgotten timer', async ({ page }) => {
   await pressButton(page, /^Add entry/);
   await selectOption(page, 'Timer');
   await pressButton(page, 'Start timer');
-  await page.clock.setSystemTime('2027-01-17T20:15:30.000Z');
+  await page.clock.fastForward(8 * MS_PER_DAY);
   await pressButton(page, 'Stop timer');
   await captureScreen(page, 'entryEditor-timerTooLong');
 });

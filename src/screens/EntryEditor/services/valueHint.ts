@@ -64,7 +64,8 @@ export function buildGoalHint(
   const periodValue = aggregateTotal(total, measurement.aggregate) ?? 0;
 
   const isCurrentPeriod = range.firstDay <= calendar.today && calendar.today <= range.lastDay;
-  const shownValue = isSum || total.entryCount === 1 ? periodValue : roundAverage(periodValue);
+  const shownValue =
+    isSum || total.entryCount === 1 ? periodValue : roundAverage(periodValue, measurement.unit);
   const amount = formatAmount(goal.value, measurement);
   const textOptions = {
     amount,

@@ -1,6 +1,6 @@
 import { createStyles } from '../../../hooks/useTheme';
 
-const MIN_CONTROLS_WIDTH = 200;
+const MIN_CONTROLS_WIDTH = 184;
 
 export const useStyles = createStyles(({ colors, spacing, radius, borderWidth }) => ({
   container: { gap: spacing.xs },

@@ -36,11 +36,7 @@ export function useEntryEditorViewModel(source: EntrySource) {
   const [refusal, setRefusal] = useState<EditRefusal>();
 
   const form = useEntryForm(source);
-  const entryDay = getEntryDay(
-    calendar,
-    { id: '', metricId: metric.id, updatedAt: '', deleted: false, ...form.fields },
-    metric.dayAttribution,
-  );
+  const entryDay = getEntryDay(calendar, form.fields, metric.dayAttribution);
   const inputs = useValueInputs(form, metric);
   const timeControls = useTimeControls(form);
   const timer = useTimer(form, source);

@@ -36,7 +36,7 @@ export function useMetricForm({ metricId = '', ...prefill }: RootStackParamList[
   const visibleErrors: MetricErrors = isSubmitted ? errors : {};
   const goalDraft = draft.goalsByKind[draft.kind];
   const hasEntries = entries.length > 0;
-  const isValue2Locked = useMemo(
+  const hasValue2Entries = useMemo(
     () => entries.some(entry => entry.value2 !== undefined),
     [entries],
   );
@@ -53,7 +53,7 @@ export function useMetricForm({ metricId = '', ...prefill }: RootStackParamList[
     errors: visibleErrors,
     hasChanges: !isEqual(draft, initialDraft),
     isKindLocked: hasEntries,
-    isValue2Locked: initialDraft.hasValue2 && isValue2Locked,
+    isValue2Locked: initialDraft.hasValue2 && hasValue2Entries,
     willRecountStreaks: hasEntries && !isEqual(getGoal(fields), getGoal(savedMetric ?? {})),
     hasDuplicateName: metrics.some(
       ({ id, name }) => id !== metricId && name.toLowerCase() === fields.name.toLowerCase(),
