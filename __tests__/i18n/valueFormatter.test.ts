@@ -9,6 +9,8 @@ const formatter = createFormatter(BRITISH_LOCALE);
 describe('formatValue', () => {
   it.each([
     [{ kind: 'number', unit: 'ml' }, 1350, '1,350 ml'],
+    [{ kind: 'number', unit: 'cups' }, 1, '1 cup'],
+    [{ kind: 'number', unit: 'ms' }, 1, '1 ms'],
     [{ kind: 'number' }, 1.2345, '1.2345'],
     [{ kind: 'number', unit: '€' }, 42.8, '42.80 €'],
     [{ kind: 'number', unit: '€' }, 40, '40 €'],

@@ -9,6 +9,7 @@ import {
 } from '../models/measurement';
 import type { Goal, Metric } from '../models/metric';
 import { formatDuration } from './formatDuration';
+import { formatUnit } from './formatUnit';
 import { i18n } from './i18n';
 import { getFractionDigits, type NumberFormatter } from './numberFormatter';
 
@@ -49,7 +50,7 @@ export function createValueFormatter({ formatNumber }: NumberFormatter) {
   function formatNumberParts(value: number, unit?: string, maxFractionDigits?: number): ValueParts {
     const hasCents = CURRENCY_PATTERN.test(unit ?? '') && !Number.isInteger(round(value, 6));
     if (!hasCents) {
-      return { figure: formatNumber(value, maxFractionDigits), unit };
+      return { figure: formatNumber(value, maxFractionDigits), unit: formatUnit(unit, value) };
     }
     const fractionDigits = Math.max(maxFractionDigits ?? 0, CURRENCY_FRACTION_DIGITS);
     return { figure: formatNumber(value, fractionDigits, CURRENCY_FRACTION_DIGITS), unit };
