@@ -131,6 +131,18 @@ describe('searchCorrelations', () => {
     expect(computeCorrelationReport(metrics).correlations).toEqual([]);
   });
 
+  it('ignores that two amounts are logged together on only half of the days', () => {
+    const isLoggedByDay = times(180, () => random.nextBoolean(0.5));
+    const metrics = times(2, () =>
+      buildDailyMetric(
+        {},
+        generateAmounts(180).map((value, index) => (isLoggedByDay[index] ? value : undefined)),
+      ),
+    );
+
+    expect(computeCorrelationReport(metrics).correlations).toEqual([]);
+  });
+
   it.each([
     [0, 30],
     [12, 18],

@@ -1,14 +1,26 @@
-import { group } from 'd3-array';
 import { getMeasurement } from '../../models/measurement';
 import { findTrackingStartDay, type MetricHistory } from '../history';
 import type { Series } from '../series';
 import { groupSamples, type SeriesPoint } from '../seriesGrouping';
 import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
 
-function addPoint(point: SeriesPoint, operand: SeriesPoint, sign: number): SeriesPoint {
-  const { key, start, end, isPartial } = point;
-  const value = point.value + sign * operand.value;
-  return { key, start, end, value, entryCount: point.entryCount + operand.entryCount, isPartial };
+/** Adds sign * operand to each point. Both lists are sorted by key; a key must be in both. */
+function addPoints(points: SeriesPoint[], operands: SeriesPoint[], sign: number): SeriesPoint[] {
+  const results: SeriesPoint[] = [];
+  let operandIndex = 0;
+  points.forEach(point => {
+    const { key, start, end, isPartial } = point;
+    while (operandIndex < operands.length && operands[operandIndex].key < key) {
+      operandIndex++;
+    }
+    const operand = operands[operandIndex];
+    if (operand?.key === key) {
+      const value = point.value + sign * operand.value;
+      const entryCount = point.entryCount + operand.entryCount;
+      results.push({ key, start, end, value, entryCount, isPartial });
+    }
+  });
+  return results;
 }
 
 /**
@@ -20,14 +32,13 @@ export function computeArithmeticSeries(
   { operation, grouping, range: dateRange }: CombinedChartOptions,
 ): Series {
   const range = resolveCombinedRange(histories, dateRange);
-  const operandPoints = histories.flatMap(history => {
-    const { aggregate } = getMeasurement(history.metric);
-    return groupSamples(history, grouping, { range, aggregate });
-  });
-  const sign = operation === 'sum' ? 1 : -1;
-  const points = Array.from(group(operandPoints, point => point.key).values())
-    .filter(operands => operands.length === histories.length)
-    .map(operands => operands.reduce((result, operand) => addPoint(result, operand, sign)));
+  const sign = operation === 'difference' ? -1 : 1;
+  const points = histories
+    .map(history => {
+      const { aggregate } = getMeasurement(history.metric);
+      return groupSamples(history, grouping, { range, aggregate });
+    })
+    .reduce((results, operands) => addPoints(results, operands, sign));
   return {
     grouping,
     range,

@@ -3,9 +3,9 @@ import type { Metric } from '../../models/metric';
 import type { ScatterPlotModel, SeriesPlotModel } from '../charts/plotModel';
 import { getQuantity, type Quantity } from '../charts/quantity';
 import type { TimeChartData } from '../charts/timeChart';
-import type { DayRange } from '../day';
-import { forEachDaySlice, type MetricHistory } from '../history';
+import type { MetricHistory } from '../history';
 import { computeTrend } from '../regression';
+import { filterSamples } from '../samples';
 import type { SeriesPoint } from '../seriesGrouping';
 import { computeArithmeticSeries } from './arithmeticSeries';
 import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
@@ -70,14 +70,6 @@ function applyOperation(histories: MetricHistory[], options: CombinedChartOption
   }
 }
 
-function hasEntryInRange(history: MetricHistory, range: DayRange): boolean {
-  let hasEntry = false;
-  forEachDaySlice(history, range, () => {
-    hasEntry = true;
-  });
-  return hasEntry;
-}
-
 function listPlottedValues(plot: SeriesPlotModel | ScatterPlotModel): number[] {
   return 'layers' in plot
     ? plot.layers.flatMap(layer => layer.points.map(point => point.value))
@@ -89,14 +81,12 @@ export function computeCombinedChart(
   histories: MetricHistory[],
   options: CombinedChartOptions,
 ): CombinedChartData {
-  const range = resolveCombinedRange(histories, options.range);
-  if (!histories.some(history => hasEntryInRange(history, range))) {
-    return { type: 'empty', reason: 'noEntries' };
-  }
   const data = applyOperation(histories, options);
   const values = listPlottedValues(data.plot);
   if (values.length === 0) {
-    return { type: 'noSharedPeriod' };
+    const range = resolveCombinedRange(histories, options.range);
+    const hasEntries = histories.some(history => filterSamples(history, { range }).length > 0);
+    return hasEntries ? { type: 'noSharedPeriod' } : { type: 'empty', reason: 'noEntries' };
   }
   return values.every(Number.isFinite) ? data : { type: 'empty', reason: 'overflow' };
 }

@@ -17,7 +17,7 @@ import {
   testCorrelation,
   type CorrelationTest,
 } from './significance';
-import { fillOccurrences, readLoggedVariable, type Variable } from './variables';
+import { buildVariables, type Variable } from './variables';
 
 export const CORRELATION_DAY_COUNT = 180;
 const MAX_CORRELATION_COUNT = 8;
@@ -120,10 +120,7 @@ export function* searchCorrelations(
   { today }: Calendar,
 ): Steps<CorrelationReport> {
   const range = { firstDay: today - CORRELATION_DAY_COUNT, lastDay: today - 1 };
-  const loggedVariables = yield* mapInSteps(histories, history =>
-    readLoggedVariable(history, range),
-  );
-  const variables = fillOccurrences(loggedVariables);
+  const variables = yield* buildVariables(histories, range);
   const candidates = yield* findSignificantCandidates(variables);
   const correlations = yield* buildStrongestCorrelations(candidates, range.firstDay);
   const missingDayCount = correlations.length > 0 ? 0 : yield* countMissingDays(variables);

@@ -1,10 +1,11 @@
 import findLastIndex from 'lodash/findLastIndex';
-import memoize from 'lodash/memoize';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import times from 'lodash/times';
 import { getMeasurement } from '../../models/measurement';
 import type { Metric } from '../../models/metric';
-import type { DayRange } from '../day';
+import { mapInSteps, type Steps } from '../../utils/steps';
+import { countDays, type DayRange } from '../day';
 import { findTrackingStartDay, type MetricHistory } from '../history';
 import { computeDailyValues, type DailyValues } from '../totals';
 
@@ -15,69 +16,81 @@ export interface Variable {
   values: DailyValues;
 }
 
-export interface LoggedVariable extends Variable {
+interface DailyLog {
+  metric: Metric;
+  values: DailyValues;
   /** The indices of the tracking start and of the last entry. */
   firstIndex: number;
   lastIndex: number;
   loggedDayCount: number;
+  hasVaryingAmount: boolean;
 }
 
-/** At or above this share of days with entries, an empty day is unlogged rather than zero. */
+/** With entries on this share of the active days, an empty day is unlogged rather than zero. */
 const MIN_AMOUNT_COVERAGE = 2 / 3;
-const MAX_EMPTY_DAY_PROBABILITY = 0.25;
+const MAX_INACTIVE_DAY_PROBABILITY = 0.25;
 
-function chooseType(metric: Metric, loggedValues: number[], dayCount: number): Variable['type'] {
-  if (getMeasurement(metric).aggregate === 'avg') {
-    return 'amount';
-  }
-  const isLoggedDaily = loggedValues.length >= dayCount * MIN_AMOUNT_COVERAGE;
-  const hasVaryingAmount = metric.kind !== 'boolean' && new Set(loggedValues).size > 1;
-  return isLoggedDaily && hasVaryingAmount ? 'amount' : 'occurrence';
-}
-
-export function readLoggedVariable(history: MetricHistory, range: DayRange): LoggedVariable {
+function readDailyLog(history: MetricHistory, range: DayRange): DailyLog {
   const { metric } = history;
   const values = computeDailyValues(history, range);
   const loggedValues = values.filter(value => value !== undefined);
-  const firstIndex = Math.max(0, findTrackingStartDay(history) - range.firstDay);
-  const lastIndex = findLastIndex(values, value => value !== undefined);
-  const type = chooseType(metric, loggedValues, lastIndex - firstIndex + 1);
-  return { metric, type, values, firstIndex, lastIndex, loggedDayCount: loggedValues.length };
+  return {
+    metric,
+    values,
+    firstIndex: Math.max(0, findTrackingStartDay(history) - range.firstDay),
+    lastIndex: findLastIndex(values, value => value !== undefined),
+    loggedDayCount: loggedValues.length,
+    hasVaryingAmount: metric.kind !== 'boolean' && new Set(loggedValues).size > 1,
+  };
+}
+
+function isAmount(log: DailyLog, isActiveByDay: boolean[]): boolean {
+  const activeDayCount = isActiveByDay
+    .slice(log.firstIndex, log.lastIndex + 1)
+    .filter(Boolean).length;
+  const isLoggedDaily = log.loggedDayCount >= activeDayCount * MIN_AMOUNT_COVERAGE;
+  return getMeasurement(log.metric).aggregate === 'avg' || (isLoggedDaily && log.hasVaryingAmount);
 }
 
 /**
- * Returns the probability that a day has no entry although the user logged all that occurred. The
+ * Returns the probability that a day is inactive although the user logged all that occurred. The
  * two most frequent occurrences are left out: dropping the days on which only those two are absent
  * would create a negative correlation between them.
  */
-function estimateEmptyDayProbability(variables: LoggedVariable[]): number {
-  const firstIndex = Math.min(...variables.map(variable => variable.firstIndex));
-  const [amounts, occurrences] = partition(variables, { type: 'amount' });
-  return [...amounts, ...sortBy(occurrences, 'loggedDayCount').slice(0, -2)].reduce(
+function estimateInactiveDayProbability(
+  amountLogs: DailyLog[],
+  occurrenceLogs: DailyLog[],
+): number {
+  const firstIndex = Math.min(...[...amountLogs, ...occurrenceLogs].map(log => log.firstIndex));
+  return [...amountLogs, ...sortBy(occurrenceLogs, 'loggedDayCount').slice(0, -2)].reduce(
     (probability, { values, loggedDayCount }) =>
       probability * (1 - loggedDayCount / (values.length - firstIndex)),
     1,
   );
 }
 
-/** Fills in the zeros of each occurrence variable, from its tracking start to its last entry. */
-export function fillOccurrences(variables: LoggedVariable[]): Variable[] {
-  const omitsEmptyDays = estimateEmptyDayProbability(variables) <= MAX_EMPTY_DAY_PROBABILITY;
-  const isDayOmitted = memoize(
-    (index: number) =>
-      omitsEmptyDays && variables.every(({ values }) => values[index] === undefined),
+/** A day is active when any metric has an entry on it. */
+export function* buildVariables(histories: MetricHistory[], range: DayRange): Steps<Variable[]> {
+  const logs = yield* mapInSteps(histories, history => readDailyLog(history, range));
+  const isActiveByDay = times(countDays(range), index =>
+    logs.some(log => log.values[index] !== undefined),
   );
+  const [amountLogs, occurrenceLogs] = partition(logs, log => isAmount(log, isActiveByDay));
+  const keepsInactiveDays =
+    estimateInactiveDayProbability(amountLogs, occurrenceLogs) > MAX_INACTIVE_DAY_PROBABILITY;
 
-  return variables.map(({ metric, type, values, firstIndex, lastIndex }) => {
-    if (type === 'amount') {
-      return { metric, type, values };
-    }
+  function buildOccurrence({ metric, values, firstIndex, lastIndex }: DailyLog): Variable {
     const occurrences = values.map((value, index) => {
-      if (index < firstIndex || index > lastIndex || isDayOmitted(index)) {
-        return undefined;
-      }
-      return value ? 1 : 0;
+      const isTracked = index >= firstIndex && index <= lastIndex;
+      const isKnown = isTracked && (keepsInactiveDays || isActiveByDay[index]);
+      return isKnown ? Number(Boolean(value)) : undefined;
     });
-    return { metric, type, values: occurrences };
-  });
+    return { metric, type: 'occurrence', values: occurrences };
+  }
+
+  const occurrences = yield* mapInSteps(occurrenceLogs, buildOccurrence);
+  const amounts = amountLogs.map(
+    ({ metric, values }): Variable => ({ metric, type: 'amount', values }),
+  );
+  return [...occurrences, ...amounts];
 }

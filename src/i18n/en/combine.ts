@@ -43,7 +43,9 @@ export const combine = {
   overlay: {
     average: '{{name}}, {{seriesName}}',
     axis: { left: '{{name}} · left axis', right: '{{name}} · right axis' },
-    ownScales: 'Each metric has its own scale. Touch the chart for true values.',
+    partialDots: 'A hollow dot covers only part of its week or month.',
+    partialBars: 'A faded bar covers only part of its week or month.',
+    ownScales: 'Each metric has its own scale. Touch for values.',
     layerSummary: '{{name}}: {{summary}}',
   },
   dayPairs: {

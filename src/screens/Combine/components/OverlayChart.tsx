@@ -5,7 +5,7 @@ import { MAX_LABELLED_AXIS_COUNT } from '../../../analytics/charts/layout/yAxes'
 import type { SeriesPlotModel } from '../../../analytics/charts/plotModel';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { ChartCard, type CardAppearance } from '../../../components/charts/ChartCard';
-import { ChartLegend } from '../../../components/charts/ChartLegend';
+import { ChartLegend, type LegendItem } from '../../../components/charts/ChartLegend';
 import { useReadout } from '../../../components/charts/hooks/useReadout';
 import { LegendSymbol } from '../../../components/charts/LegendSymbol';
 import { SeriesPlot } from '../../../components/charts/SeriesPlot';
@@ -34,6 +34,17 @@ export function OverlayChart({ card, context, plot, metrics }: OverlayChartProps
   const { cardProps, plotProps } = useReadout(text);
   const colours = assignSeriesColours(metrics);
 
+  const notes: LegendItem[] = [];
+  if (plot.layers.some(layer => layer.points.some(point => point.isPartial))) {
+    const isLine = context.options.type === 'line';
+    notes.push({
+      label: t(isLine ? 'combine.overlay.partialDots' : 'combine.overlay.partialBars'),
+    });
+  }
+  if (plot.scales.length > MAX_LABELLED_AXIS_COUNT) {
+    notes.push({ label: t('combine.overlay.ownScales') });
+  }
+
   function renderLegendRow({ id, name }: Metric, index: number) {
     const axisSide = AXIS_SIDES[plot.layers[index].scaleIndex];
     const label =
@@ -58,9 +69,7 @@ export function OverlayChart({ card, context, plot, metrics }: OverlayChartProps
     <ChartCard {...card} {...cardProps}>
       <SeriesPlot {...plotProps} model={plot} colors={colours} />
       <View style={styles.legend}>{metrics.map(renderLegendRow)}</View>
-      {plot.scales.length > MAX_LABELLED_AXIS_COUNT && (
-        <ChartLegend items={[{ label: t('combine.overlay.ownScales') }]} />
-      )}
+      <ChartLegend items={notes} />
     </ChartCard>
   );
 }
