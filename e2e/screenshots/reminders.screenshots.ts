@@ -32,7 +32,7 @@ test('reminder list', async ({ page }) => {
 test('reminders at the limit and without permission', async ({ page }) => {
   const reminders = Array.from({ length: 10 }, (_, index) => ({ time: `1${index}:00` }));
   await openMetricEditor(page, reminders, 'denied');
-  await captureScreen(page, 'reminders-refused', { height: 2400 });
+  await captureScreen(page, 'reminders-refused', { height: 1600 });
 });
 
 test('new reminder', async ({ page }) => {

@@ -109,8 +109,8 @@ describe('the sheet', () => {
     const editor = await openReminders([{ time: '12:00' }, { time: '20:00' }]);
 
     await editor.pressButton(/12:00/);
-    await editor.pressButton('Remove reminder');
-    await editor.closeSheetWith('Remove reminder');
+    await editor.pressButton('Remove');
+    await editor.closeSheetWith('Remove');
 
     expect(await editor.saveReminders()).toEqual([{ time: '20:00' }]);
   });

@@ -28,6 +28,7 @@ export function RemindersField({ reminders, onChange }: RemindersFieldProps) {
 
   return (
     <Section title={t('reminders.title')}>
+      {isRefused && reminders.length > 0 && <PermissionNotice onEnable={enableNotifications} />}
       <ListGroup>
         {reminders.map((reminder, index) => (
           <ListRow
@@ -47,7 +48,6 @@ export function RemindersField({ reminders, onChange }: RemindersFieldProps) {
           onPress={() => editor.openSheet()}
         />
       </ListGroup>
-      {isRefused && reminders.length > 0 && <PermissionNotice onEnable={enableNotifications} />}
       <ReminderSheet editor={editor} />
     </Section>
   );

@@ -5,7 +5,7 @@ export const reminders = {
   newTitle: 'New reminder',
   editTitle: 'Edit reminder',
   save: 'Set reminder',
-  remove: 'Remove reminder',
+  remove: 'Remove',
   time: 'Time',
   changeTime: 'Change',
   changeTimeLabel: 'Change time, {{time}}',
@@ -21,7 +21,7 @@ export const reminders = {
   interval: {
     label: 'After last entry',
     field: 'Days after the last entry',
-    hint: 'Repeats daily from then on. Each new entry restarts the count.',
+    hint: 'Then repeats daily until you log. Each entry restarts the count.',
     error: 'Enter a whole number of days, 1–{{maximum}}',
   },
   permission: {
