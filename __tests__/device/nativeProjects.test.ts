@@ -29,6 +29,13 @@ it.each([
   expect(listCaptures(path, pattern)).toEqual([moduleName]);
 });
 
+it('starts the time zone task by the name under which JavaScript registers it', () => {
+  const receiverPath = 'android/app/src/main/java/app/tallyline/TimeZoneReceiver.kt';
+  const [taskName] = listCaptures('src/device/native/notifications.ts', /TASK_NAME = '(.+)'/g);
+
+  expect(listCaptures(receiverPath, /TASK_NAME = "(.+)"/g)).toEqual([taskName]);
+});
+
 it.each(FONT_FILES)('copies and registers %s on iOS', fileName => {
   expect(readText(XCODE_PROJECT)).toContain(`/* ${fileName} in Resources */,`);
   expect(readText('ios/Tallyline/Info.plist')).toContain(`<string>${fileName}</string>`);

@@ -79,12 +79,14 @@ export function createOccurrenceSequences(
 
     for (let day = Math.max(dueDay, firstUnmetDay); ; day++) {
       const date = day + dateOffset;
+      if (weekdays?.length && !weekdays.includes(getWeekday(date))) {
+        continue;
+      }
       const fireAt = getTimeOnDate(date, time);
-      const isOnWeekday = !weekdays?.length || weekdays.includes(getWeekday(date));
       const isAnswered = answeredSpans.some(
         ({ startTime, endTime }) => fireAt >= startTime && fireAt <= endTime,
       );
-      if (fireAt > now && isOnWeekday && !isAnswered) {
+      if (fireAt > now && !isAnswered) {
         yield intervalDays && lastEntryDay !== undefined
           ? { metric, fireAt, daysSinceLastEntry: day - lastEntryDay }
           : { metric, fireAt };
