@@ -38,6 +38,10 @@ describe('histogram data', () => {
     expect(listBins([3, 3, 3])).toEqual([[3, 3, 3]]);
   });
 
+  it('rounds the value of a single bin', () => {
+    expect(listBins([10 / 3])).toEqual([[3.33, 3.33, 1]]);
+  });
+
   it('has one bin for each value of an ungrouped rating', () => {
     expect(listBins([2, 4, 4], {}, { kind: 'rating' })).toEqual([
       [1, 1, 0],

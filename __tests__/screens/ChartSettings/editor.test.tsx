@@ -1,8 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 import { queryPreview, renderChartSettings } from '../../../test/chartScreens';
 
 const history = { entries: [{ value1: 5 }] };
+
+async function openKeyboard() {
+  const endCoordinates = { screenX: 0, screenY: 300, width: 320, height: 268 };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+}
 
 describe('Chart Settings', () => {
   it('closes without a question when nothing has changed', async () => {
@@ -30,9 +35,17 @@ describe('Chart Settings', () => {
 
   it('collapses the preview to its headline while the keyboard is open', async () => {
     await renderChartSettings({}, history);
-    const endCoordinates = { screenX: 0, screenY: 300, width: 320, height: 268 };
-    await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
+    await openKeyboard();
     expect(queryPreview().queryByRole('img')).not.toBeOnTheScreen();
     expect(queryPreview().getByText('5 a day on average')).toBeOnTheScreen();
+  });
+
+  it('scrolls the focused field to the top when the keyboard opens', async () => {
+    await renderChartSettings({}, history);
+    const noteField = screen.getByLabelText('Note contains');
+    fireEvent(noteField, 'layout', { nativeEvent: { layout: { y: 110 } } });
+    fireEvent(noteField, 'focus');
+    await openKeyboard();
+    expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 110, animated: true });
   });
 });

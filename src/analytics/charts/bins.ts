@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import times from 'lodash/times';
 import { isNearlyEqual } from '../tolerance';
 import { computeExtent, type Extent } from './plotModel';
@@ -16,7 +17,9 @@ const BIN_INDEX_TOLERANCE = 1e-9;
 export function computeEqualWidthBins(values: number[], binCount: number): Bin[] {
   const { min, max } = computeExtent(values);
   if (isNearlyEqual(min, max)) {
-    return [{ min, max: min, count: values.length }];
+    // The value is the bin's label, and an average can have 16 digits.
+    const value = Math.abs(min) < 1 ? Number(min.toPrecision(3)) : round(min, 2);
+    return [{ min: value, max: value, count: values.length }];
   }
   const binWidth = (max - min) / binCount;
   const getEdge = (index: number) => (index === binCount ? max : min + index * binWidth);

@@ -31,6 +31,7 @@ export function HiddenChartsSheet({
     if (items.length > 1) {
       onShow(chartId);
     } else {
+      // The last row stays until the sheet has closed, so the sheet is never empty.
       sheet.closeAndRun(() => onShow(chartId));
     }
   }

@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { listWeekdays } from '../../../analytics/day';
 import type { Formatter } from '../../../i18n/formatter';
 import {
@@ -25,9 +26,16 @@ export interface ChartDraft
 
 export const EMPTY_BOUNDS: BoundTexts = { min: '', max: '' };
 
+/** Removes the float error of a unit conversion: 8.3 * 60 is 498.00000000000006. */
+const CONVERSION_FRACTION_DIGITS = 6;
+
 /** Durations are typed in minutes and stored in seconds. */
-export function getBoundFactor({ kind }: Measurement): number {
-  return kind === 'duration' ? SECONDS_PER_MINUTE : 1;
+export function toStoredBound(typedBound: number, { kind }: Measurement): number {
+  return kind === 'duration' ? round(typedBound * SECONDS_PER_MINUTE, CONVERSION_FRACTION_DIGITS) : typedBound;
+}
+
+function toTypedBound(storedBound: number, { kind }: Measurement): number {
+  return kind === 'duration' ? round(storedBound / SECONDS_PER_MINUTE, CONVERSION_FRACTION_DIGITS) : storedBound;
 }
 
 export function createChartDraft(
@@ -36,9 +44,9 @@ export function createChartDraft(
   { formatNumberInput }: Formatter,
 ): ChartDraft {
   const { valueField, filters } = options;
-  const factor = getBoundFactor(getMeasurement(metric, valueField));
+  const measurement = getMeasurement(metric, valueField);
   const formatBound = (bound?: number) =>
-    bound === undefined ? '' : formatNumberInput(bound / factor);
+    bound === undefined ? '' : formatNumberInput(toTypedBound(bound, measurement));
   const bounds = { min: formatBound(filters.min), max: formatBound(filters.max) };
   return {
     type: options.type,

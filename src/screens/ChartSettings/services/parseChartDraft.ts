@@ -7,7 +7,7 @@ import type { ChartFilters, ChartOptions } from '../../../models/chartConfig';
 import { getMeasurement } from '../../../models/measurement';
 import type { Metric } from '../../../models/metric';
 import { DAYS_PER_WEEK } from '../../../utils/time';
-import { FILTER_BOUNDS, getBoundFactor, type ChartDraft, type FilterBound } from './chartDraft';
+import { FILTER_BOUNDS, toStoredBound, type ChartDraft, type FilterBound } from './chartDraft';
 
 /** User text for each invalid field. */
 export type ChartErrors = Partial<Record<FilterBound | 'weekdays', string>>;
@@ -24,7 +24,7 @@ export function parseChartDraft(
   { parseNumberInput }: Formatter,
 ): ParsedChart {
   const options = resolveChartOptions(metric, { ...choices, metricId: metric.id, filters: {} });
-  const factor = getBoundFactor(getMeasurement(metric, options.valueField));
+  const measurement = getMeasurement(metric, options.valueField);
   const filters: ChartFilters = { noteContains: noteContains.trim() || undefined };
   const errors: ChartErrors = {};
 
@@ -32,8 +32,8 @@ export function parseChartDraft(
     const { value, error } = parseNumberInput(boundsByField[options.valueField][bound]);
     if (value === undefined) {
       errors[bound] = error;
-    } else if (Number.isFinite(value * factor)) {
-      filters[bound] = value * factor;
+    } else if (Number.isFinite(toStoredBound(value, measurement))) {
+      filters[bound] = toStoredBound(value, measurement);
     } else {
       errors[bound] = i18n.t('chartSettings.filters.tooLarge');
     }
