@@ -31,11 +31,15 @@ const CONVERSION_FRACTION_DIGITS = 6;
 
 /** Durations are typed in minutes and stored in seconds. */
 export function toStoredBound(typedBound: number, { kind }: Measurement): number {
-  return kind === 'duration' ? round(typedBound * SECONDS_PER_MINUTE, CONVERSION_FRACTION_DIGITS) : typedBound;
+  return kind === 'duration'
+    ? round(typedBound * SECONDS_PER_MINUTE, CONVERSION_FRACTION_DIGITS)
+    : typedBound;
 }
 
 function toTypedBound(storedBound: number, { kind }: Measurement): number {
-  return kind === 'duration' ? round(storedBound / SECONDS_PER_MINUTE, CONVERSION_FRACTION_DIGITS) : storedBound;
+  return kind === 'duration'
+    ? round(storedBound / SECONDS_PER_MINUTE, CONVERSION_FRACTION_DIGITS)
+    : storedBound;
 }
 
 export function createChartDraft(
