@@ -20,15 +20,16 @@ export interface Timeline {
 
 /** Returns a range that contains the day of every entry, or undefined when there is no entry. */
 function findEntryBounds(histories: MetricHistory[]): DayRange | undefined {
-  const outerDays = histories.flatMap(({ entries, calendar }) =>
-    [...entries.slice(0, 1), ...entries.slice(-1)].map(({ timestamp }) =>
-      getTimestampDay(calendar, timestamp),
-    ),
-  );
-  const [firstDay, lastStartDay] = extent(outerDays);
-  return firstDay === undefined
-    ? undefined
-    : { firstDay, lastDay: lastStartDay + MAX_ENTRY_SPAN_DAYS };
+  const outerEntries = histories.flatMap(({ entries }) => [...entries.slice(0, 1), ...entries.slice(-1)]);
+  const [firstTimestamp, lastTimestamp] = extent(outerEntries, ({ timestamp }) => timestamp);
+  if (firstTimestamp === undefined) {
+    return undefined;
+  }
+  const { calendar } = histories[0];
+  return {
+    firstDay: getTimestampDay(calendar, firstTimestamp),
+    lastDay: getTimestampDay(calendar, lastTimestamp) + MAX_ENTRY_SPAN_DAYS,
+  };
 }
 
 function countEntriesBefore(histories: MetricHistory[], day: DayIndex): number {
@@ -53,7 +54,10 @@ function findFirstDay(histories: MetricHistory[], range: DayRange, entryCount: n
   return lowDay;
 }
 
-/** Reads the newest entries of histories. The cost follows query.entryCount, not their size. */
+/**
+ * Reads the newest entries of histories, which must share one calendar. The cost follows
+ * query.entryCount and not the length of the histories.
+ */
 export function readTimeline(histories: MetricHistory[], query: TimelineQuery): Timeline {
   const bounds = findEntryBounds(histories);
   if (!bounds) {
