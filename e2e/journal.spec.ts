@@ -35,6 +35,28 @@ test('a swipe opens an entry for editing', async ({ page }) => {
   await expect(page.getByRole('button', { name: 'Delete entry' })).toBeVisible();
 });
 
+test('no row stays open after a swiped entry is deleted', async ({ page }) => {
+  await openJournal(page);
+  await swipeHorizontally(page.getByRole('button', { name: /^Water, / }).first(), -150);
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('Entry deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Delete' })).toHaveCount(0);
+});
+
+test('selecting a day scrolls a scrolled list back to the top', async ({ page }) => {
+  await openJournal(page);
+  await page.getByRole('heading', { name: 'Today' }).hover();
+  await page.mouse.wheel(0, 1500);
+  await expect(page.getByRole('heading', { name: 'Today' })).not.toBeInViewport();
+
+  await page.getByRole('button', { name: /^Tuesday,? 5 January/ }).click();
+
+  await expect(page.getByRole('button', { name: 'Back to today' })).toBeInViewport();
+  await expect(page.getByRole('heading', { name: /^Tue,? 5 Jan$/ })).toBeInViewport();
+});
+
 test('a swipe on the week strip shows the previous week', async ({ page }) => {
   await openJournal(page);
 

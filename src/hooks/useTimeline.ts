@@ -5,9 +5,21 @@ import { readTimeline } from '../analytics/timeline/readTimeline';
 
 const ENTRIES_PER_LOAD = 100;
 
+interface TimelineOptions {
+  lastDay?: DayIndex;
+  /** A change drops the entries that loadOlderEntries has added. */
+  resetKey?: string;
+}
+
 /** Holds the loaded part of a timeline. histories must have a stable identity. */
-export function useTimeline(histories: MetricHistory[], lastDay?: DayIndex) {
-  const [entryCount, setEntryCount] = useState(ENTRIES_PER_LOAD);
+export function useTimeline(histories: MetricHistory[], { lastDay, resetKey }: TimelineOptions = {}) {
+  const [loadState, setLoadState] = useState({ resetKey, entryCount: ENTRIES_PER_LOAD });
+  const isReset = loadState.resetKey !== resetKey;
+  const entryCount = isReset ? ENTRIES_PER_LOAD : loadState.entryCount;
+  if (isReset) {
+    setLoadState({ resetKey, entryCount });
+  }
+
   const { sections, hasOlderEntries } = useMemo(
     () => readTimeline(histories, { lastDay, entryCount }),
     [histories, lastDay, entryCount],
@@ -16,7 +28,7 @@ export function useTimeline(histories: MetricHistory[], lastDay?: DayIndex) {
     sections,
     loadOlderEntries() {
       if (hasOlderEntries) {
-        setEntryCount(entryCount + ENTRIES_PER_LOAD);
+        setLoadState({ resetKey, entryCount: entryCount + ENTRIES_PER_LOAD });
       }
     },
   };

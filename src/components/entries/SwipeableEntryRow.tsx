@@ -35,14 +35,22 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRowContent({
   const styles = useStyles();
   const { t } = useTranslation();
   const rowRef = useRef<SwipeableMethods>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const [openEntryId, setOpenEntryId] = useState<string>();
+  const [swipeableKey, setSwipeableKey] = useState(0);
+  const isOpen = openEntryId === entry.id;
+
+  // Mounting a Swipeable is slow, so it remounts only when FlashList recycles it while open.
+  if (openEntryId !== undefined && !isOpen) {
+    setOpenEntryId(undefined);
+    setSwipeableKey(swipeableKey + 1);
+  }
 
   function openRow() {
     if (openRowRef.current !== rowRef.current) {
       openRowRef.current?.close();
       openRowRef.current = rowRef.current;
     }
-    setIsOpen(true);
+    setOpenEntryId(entry.id);
   }
 
   function runAction(actionName: string) {
@@ -77,12 +85,13 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRowContent({
 
   return (
     <Swipeable
+      key={swipeableKey}
       ref={rowRef}
       overshootRight={false}
       childrenContainerStyle={styles.foreground}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={openRow}
-      onSwipeableClose={() => setIsOpen(false)}
+      onSwipeableClose={() => setOpenEntryId(undefined)}
     >
       <EntryRow
         entry={entry}

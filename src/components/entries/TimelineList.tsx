@@ -5,7 +5,7 @@ import {
   type ListRenderItem,
   type ViewToken,
 } from '@shopify/flash-list';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { DayIndex } from '../../analytics/day';
 import type { DaySection } from '../../analytics/timeline/daySections';
@@ -24,6 +24,8 @@ const END_REACHED_THRESHOLD = 2;
 
 interface TimelineListProps extends EntryRowOptions {
   sections: DaySection[];
+  /** A change scrolls to the top. Unlike a new key, it keeps the rows for recycling. */
+  resetKey?: string;
   header?: ReactElement;
   emptyState?: ReactElement;
   onEndReached(): void;
@@ -37,6 +39,7 @@ export function TimelineList({
   sections,
   showsMetric,
   searchQuery,
+  resetKey,
   header,
   emptyState,
   onEndReached,
@@ -51,6 +54,11 @@ export function TimelineList({
   const listRef = useRef<FlashListRef<TimelineItem>>(null);
   useScrollToTop(listRef);
 
+  useLayoutEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+    listRef.current?.recomputeViewableItems();
+  }, [resetKey]);
+
   const renderItem = useCallback<ListRenderItem<TimelineItem>>(
     ({ item }) =>
       item.type === 'header' ? (
@@ -58,8 +66,6 @@ export function TimelineList({
       ) : (
         <RowFrame isFirst={item.isFirst} isLast={item.isLast}>
           <SwipeableEntryRow
-            // Without key, FlashList recycles an open row for another entry.
-            key={item.entry.id}
             entry={item.entry}
             metric={item.metric}
             showsMetric={showsMetric}

@@ -12,7 +12,7 @@ import { useMetricDetailViewModel } from './viewmodel/useMetricDetailViewModel';
 
 export function MetricDetailScreen() {
   const { t } = useTranslation();
-  const { history, histories, timeline, menu, menuSheet, daySheet, addEntry, editMetric, goBack } =
+  const { history, histories, sections, loadOlderEntries, menu, menuSheet, daySheet, addEntry, editMetric, goBack } =
     useMetricDetailViewModel();
   if (!history) {
     return <DeletedMetricScreen onGoBack={goBack} />;
@@ -42,9 +42,9 @@ export function MetricDetailScreen() {
   return (
     <Screen type="stack" title={metric.name} isScrollable={false} actions={actions} footer={footer}>
       <TimelineList
-        sections={timeline.sections}
+        sections={sections}
         header={<MetricOverview history={history} onOpenDay={daySheet.open} />}
-        onEndReached={timeline.loadOlderEntries}
+        onEndReached={loadOlderEntries}
       />
       <DaySheet
         sheet={daySheet}

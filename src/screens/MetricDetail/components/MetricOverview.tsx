@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayIndex } from '../../../analytics/day';
@@ -23,13 +23,15 @@ export const MetricOverview = memo(function MetricOverviewContent({
   const styles = useStyles();
   const { t } = useTranslation();
   const { metric, entries } = history;
+  // The charts render in the background, after the cards above them are visible.
+  const showsCharts = useDeferredValue(true, false);
   return (
     <View style={styles.container}>
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
       <SummaryCard history={history} />
       {entries.length === 0 && <FirstEntryCard />}
       <StatisticsCard history={history} />
-      <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />
+      {showsCharts && <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />}
     </View>
   );
 });

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { DayIndex } from '../../../analytics/day';
 import { useEntryNavigation } from '../../../hooks/useEntryNavigation';
 import { useMetricMenu } from '../../../hooks/useMetricMenu';
@@ -14,12 +14,15 @@ export function useMetricDetailViewModel() {
   const { addEntry } = useEntryNavigation();
   const history = useAppSelector(state => selectMetricHistory(state, metricId));
   const histories = useMemo(() => (history ? [history] : []), [history]);
+  const { sections, loadOlderEntries } = useTimeline(histories);
 
   return {
     /** Undefined once the metric is deleted. */
     history,
     histories,
-    timeline: useTimeline(histories),
+    /** Empty in the first render, in which the timeline would take the position of the charts. */
+    sections: useDeferredValue(sections, []),
+    loadOlderEntries,
     menu: useMetricMenu(),
     menuSheet: useSheet(),
     daySheet: useSheet<DayIndex>(),
