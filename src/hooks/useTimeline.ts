@@ -12,7 +12,10 @@ interface TimelineOptions {
 }
 
 /** Holds the loaded part of a timeline. histories must have a stable identity. */
-export function useTimeline(histories: MetricHistory[], { lastDay, resetKey }: TimelineOptions = {}) {
+export function useTimeline(
+  histories: MetricHistory[],
+  { lastDay, resetKey }: TimelineOptions = {},
+) {
   const [loadState, setLoadState] = useState({ resetKey, entryCount: ENTRIES_PER_LOAD });
   const isReset = loadState.resetKey !== resetKey;
   const entryCount = isReset ? ENTRIES_PER_LOAD : loadState.entryCount;

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { selectEntries } from '../../../src/store/selectors/entrySelectors';
+import { fireAccessibilityAction } from '../../../test/fireAccessibilityAction';
 import { listRowValues, mood, renderJournal } from '../../../test/journal';
 import { advanceTime } from '../../../test/renderApp';
 
@@ -51,9 +52,7 @@ describe('week strip', () => {
   it('shows the previous week through an accessibility action', async () => {
     await renderJournal();
 
-    fireEvent(screen.getByLabelText(/30 June/), 'accessibilityAction', {
-      nativeEvent: { actionName: 'previousWeek' },
-    });
+    fireAccessibilityAction(screen.getByLabelText(/30 June/), 'previousWeek');
 
     expect(await screen.findByLabelText(/23 June/)).toBeSelected();
   });

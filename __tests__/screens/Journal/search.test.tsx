@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { lightTheme } from '../../../src/theme';
+import { fireAccessibilityAction } from '../../../test/fireAccessibilityAction';
 import { listRowValues, renderJournal } from '../../../test/journal';
 
 async function searchJournal(query) {
@@ -38,9 +39,7 @@ describe('Journal search', () => {
   it('drops a deleted entry from the results', async () => {
     await searchJournal('water');
 
-    fireEvent(screen.getByLabelText(/^Water, 300 ml/), 'accessibilityAction', {
-      nativeEvent: { actionName: 'delete' },
-    });
+    fireAccessibilityAction(screen.getByLabelText(/^Water, 300 ml/), 'delete');
     await screen.findByText('2 entries found');
 
     expect(listRowValues()).toEqual(['200 ml', '100 ml']);

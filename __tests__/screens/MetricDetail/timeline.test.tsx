@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { fireAccessibilityAction } from '../../../test/fireAccessibilityAction';
 import { renderMetricDetail } from '../../../test/metricDetail';
 
 const water = {
@@ -11,9 +12,7 @@ const water = {
 };
 
 function runRowAction(actionName) {
-  fireEvent(screen.getByLabelText('12:00, 350 ml'), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
+  fireAccessibilityAction(screen.getByLabelText('12:00, 350 ml'), actionName);
 }
 
 describe('timeline', () => {

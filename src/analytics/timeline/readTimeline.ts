@@ -20,7 +20,10 @@ export interface Timeline {
 
 /** Returns a range that contains the day of every entry, or undefined when there is no entry. */
 function findEntryBounds(histories: MetricHistory[]): DayRange | undefined {
-  const outerEntries = histories.flatMap(({ entries }) => [...entries.slice(0, 1), ...entries.slice(-1)]);
+  const outerEntries = histories.flatMap(({ entries }) => [
+    ...entries.slice(0, 1),
+    ...entries.slice(-1),
+  ]);
   const [firstTimestamp, lastTimestamp] = extent(outerEntries, ({ timestamp }) => timestamp);
   if (firstTimestamp === undefined) {
     return undefined;

@@ -22,6 +22,6 @@ export function formatDayTotal({ entries }: DaySection, formatter: Formatter): s
   if (measurement.aggregate === 'sum') {
     return formatter.formatAmount(sum(values), measurement);
   }
-  const amount = formatter.formatAmount(roundAverage(mean(values) ?? 0), measurement);
-  return i18n.t('entries.dayAverage', { amount });
+  const average = roundAverage(mean(values) ?? 0, measurement.unit);
+  return i18n.t('entries.dayAverage', { amount: formatter.formatAmount(average, measurement) });
 }

@@ -33,8 +33,8 @@ export function JournalScreen() {
         pinnedContent={hasMetrics && <JournalControls viewModel={viewModel} />}
       >
         {showsMonth && <MonthView viewModel={viewModel} />}
-{showsList && <JournalList viewModel={viewModel} />}
-{isEmpty && <EmptyJournal viewModel={viewModel} />}
+        {showsList && <JournalList viewModel={viewModel} />}
+        {isEmpty && <EmptyJournal viewModel={viewModel} />}
       </Screen>
       <JournalSheets viewModel={viewModel} />
     </>

@@ -12,8 +12,8 @@ import { useMetricDetailViewModel } from './viewmodel/useMetricDetailViewModel';
 
 export function MetricDetailScreen() {
   const { t } = useTranslation();
-  const { history, histories, sections, loadOlderEntries, menu, menuSheet, daySheet, addEntry, editMetric, goBack } =
-    useMetricDetailViewModel();
+  const viewModel = useMetricDetailViewModel();
+  const { history, histories, menu, menuSheet, daySheet, addEntry, editMetric, goBack } = viewModel;
   if (!history) {
     return <DeletedMetricScreen onGoBack={goBack} />;
   }
@@ -42,9 +42,15 @@ export function MetricDetailScreen() {
   return (
     <Screen type="stack" title={metric.name} isScrollable={false} actions={actions} footer={footer}>
       <TimelineList
-        sections={sections}
-        header={<MetricOverview history={history} onOpenDay={daySheet.open} />}
-        onEndReached={loadOlderEntries}
+        sections={viewModel.sections}
+        header={
+          <MetricOverview
+            history={history}
+            onOpenDay={daySheet.open}
+            onChartsRendered={viewModel.showTimeline}
+          />
+        }
+        onEndReached={viewModel.loadOlderEntries}
       />
       <DaySheet
         sheet={daySheet}

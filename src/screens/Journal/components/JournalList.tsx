@@ -28,7 +28,9 @@ export function JournalList({ viewModel }: JournalProps) {
       sections={sections}
       resetKey={resetKey}
       header={lastDay === undefined ? undefined : <TodayButton onPress={selection.selectToday} />}
-      emptyState={searchResult && <NoSearchResults viewModel={viewModel} query={searchResult.query} />}
+      emptyState={
+        searchResult && <NoSearchResults viewModel={viewModel} query={searchResult.query} />
+      }
       onEndReached={timeline.loadOlderEntries}
       onAddEntry={searchResult ? undefined : viewModel.addEntryToDay}
       onVisibleDayChange={selection.setVisibleDay}

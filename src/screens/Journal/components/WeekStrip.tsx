@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getWeekday } from '../../../analytics/day';
 import { useStyles } from '../styles/Calendar.styles';
 import { useActivity } from '../viewmodel/useActivity';
 import type { JournalProps } from '../viewmodel/useJournalViewModel';
@@ -20,7 +21,7 @@ export function WeekStrip({ viewModel }: JournalProps) {
       <View style={styles.week}>
         {byDay.map(activity => (
           <DayCell
-            key={activity.day}
+            key={getWeekday(activity.day)}
             showsWeekday
             activity={activity}
             isSelected={activity.day === selectedDay}

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayIndex } from '../../../analytics/day';
@@ -13,18 +13,27 @@ import { SummaryCard } from './SummaryCard';
 interface MetricOverviewProps {
   history: MetricHistory;
   onOpenDay(day: DayIndex): void;
+  onChartsRendered(): void;
 }
 
 /** Everything above the timeline. It is memoized so that loading older entries skips the charts. */
 export const MetricOverview = memo(function MetricOverviewContent({
   history,
   onOpenDay,
+  onChartsRendered,
 }: MetricOverviewProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { metric, entries } = history;
   // The charts render in the background, after the cards above them are visible.
   const showsCharts = useDeferredValue(true, false);
+
+  useEffect(() => {
+    if (showsCharts) {
+      onChartsRendered();
+    }
+  }, [showsCharts, onChartsRendered]);
+
   return (
     <View style={styles.container}>
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}

@@ -26,7 +26,7 @@ function formatProgress(
   }
   const period = i18n.t(`common.currentPeriod.${goal.period}`);
   if (measurement.aggregate === 'avg') {
-    const average = formatter.formatAmountParts(roundAverage(value), measurement);
+    const average = formatter.formatAmountParts(roundAverage(value, measurement.unit), measurement);
     return appendToUnit(average, i18n.t('metricDetail.summary.average', { period }));
   }
   if (goal.value <= 0) {

@@ -104,7 +104,9 @@ export function listValueItems(source: StatisticsSource): StatisticItem[] {
     default:
       return [
         ...(measurement.aggregate === 'sum' ? [totalItem] : []),
-        buildItem('average', valueAverage, average => formatAmount(roundAverage(average))),
+        buildItem('average', valueAverage, average =>
+          formatAmount(roundAverage(average, measurement.unit)),
+        ),
         buildItem('minimum', valueMin, formatValue),
         buildItem('maximum', valueMax, formatValue),
       ];

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { DayIndex } from '../../../analytics/day';
 import { useEntryNavigation } from '../../../hooks/useEntryNavigation';
 import { useMetricMenu } from '../../../hooks/useMetricMenu';
@@ -15,13 +15,15 @@ export function useMetricDetailViewModel() {
   const history = useAppSelector(state => selectMetricHistory(state, metricId));
   const histories = useMemo(() => (history ? [history] : []), [history]);
   const { sections, loadOlderEntries } = useTimeline(histories);
+  const [showsTimeline, setShowsTimeline] = useState(false);
 
   return {
     /** Undefined once the metric is deleted. */
     history,
     histories,
-    /** Empty in the first render, in which the timeline would take the position of the charts. */
-    sections: useDeferredValue(sections, []),
+    sections: showsTimeline ? sections : [],
+    /** Call it once the charts have rendered, so that they do not push visible rows down. */
+    showTimeline: useCallback(() => setShowsTimeline(true), []),
     loadOlderEntries,
     menu: useMetricMenu(),
     menuSheet: useSheet(),
