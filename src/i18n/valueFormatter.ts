@@ -50,7 +50,10 @@ export function createValueFormatter({ formatNumber }: NumberFormatter) {
   function formatNumberParts(value: number, unit?: string, maxFractionDigits?: number): ValueParts {
     const hasCents = CURRENCY_PATTERN.test(unit ?? '') && !Number.isInteger(round(value, 6));
     if (!hasCents) {
-      return { figure: formatNumber(value, maxFractionDigits), unit: formatUnit(unit, value) };
+      return {
+        figure: formatNumber(value, maxFractionDigits),
+        unit: unit && formatUnit(unit, value),
+      };
     }
     const fractionDigits = Math.max(maxFractionDigits ?? 0, CURRENCY_FRACTION_DIGITS);
     return { figure: formatNumber(value, fractionDigits, CURRENCY_FRACTION_DIGITS), unit };
