@@ -42,6 +42,14 @@ function enlargeText(fontScales: typeof FONT_SCALES): Animation[] {
   });
 }
 
+async function setFontScale(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate(scale => {
+    document.documentElement.style.fontSize = `${scale}em`;
+    visualViewport?.dispatchEvent(new Event('resize'));
+  }, fontScale);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
@@ -59,7 +67,9 @@ export async function captureScreen(
     await page.setViewportSize({ width, height: options.height ?? height });
     await saveScreenshot(page, `${screenName}.${name}`);
   }
+  await setFontScale(page, 2);
   const overrides = await page.evaluateHandle(enlargeText, FONT_SCALES);
   await saveScreenshot(page, `${screenName}.largeText`);
   await overrides.evaluate(animations => animations.forEach(animation => animation.cancel()));
+  await setFontScale(page, 1);
 }
