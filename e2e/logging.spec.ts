@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { buildMetric } from '../test/builders';
+import { buildEntry, buildMetric } from '../test/builders';
 import { pressButton, selectOption } from './support/controls';
 import { openApp } from './support/openApp';
 import { openAppWithRecords } from './support/seedApp';
@@ -56,6 +56,20 @@ test('a running timer survives a reload', async ({ page }) => {
 
   await expect(page.getByText(/^25m/)).toBeVisible();
   await expect(page.getByText('Timer running')).toBeHidden();
+});
+
+test('a hardware keyboard replaces the value of a saved entry', async ({ page }) => {
+  const metric = buildMetric();
+  const entry = buildEntry({ metricId: metric.id, value1: 350, note: 'After lunch' });
+  await openAppWithRecords(page, { metrics: [metric], entries: [entry] });
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await page.getByText('After lunch').click();
+  const valueInput = page.getByRole('textbox', { name: 'Value' });
+  await expect(valueInput).toBeFocused();
+
+  await page.keyboard.type('72,5');
+
+  await expect(valueInput).toHaveValue('72,5');
 });
 
 test('the value, the number pad and Save fit a 320 by 568 screen', async ({ page }) => {

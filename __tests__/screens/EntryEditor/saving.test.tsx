@@ -90,6 +90,12 @@ describe('saved entry', () => {
     expect(await editor.saveEntry()).toMatchObject([{ value1: 35 }]);
   });
 
+  it('shows its stored value while another is typed', async () => {
+    const editor = await openSavedEntry({ unit: 'kg' }, { value1: 78.4 });
+    await editor.pressKeys('8');
+    expect(screen.getByText('Saved as 78.4 kg')).toBeOnTheScreen();
+  });
+
   it('counts once in the goal hint', async () => {
     await openSavedEntry({ unit: 'ml', goalValue: 2000 }, { value1: 350 });
     expect(screen.getByText('Brings today to 350 of 2,000 ml')).toBeOnTheScreen();

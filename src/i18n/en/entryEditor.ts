@@ -36,6 +36,7 @@ export const entryEditor = {
     discardTitle: 'Discard this timer?',
     discardMessage: 'The time so far won’t be logged.',
   },
+  savedValue: 'Saved as {{value}}',
   lastEntry: 'Last: {{value}} · {{day}}',
   lastEvent: 'Last: {{day}} · {{time}}',
   firstEntry: 'Your first entry',

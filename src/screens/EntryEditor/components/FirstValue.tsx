@@ -43,12 +43,12 @@ function Caption({ viewModel: { form, hint } }: EntryEditorProps) {
   if (form.errors.value1 !== undefined) {
     return <HelperText type="error" text={form.errors.value1} />;
   }
-  if (hint?.isGoalMet) {
+  if (hint.isGoalMet) {
     return <HelperText type="success" text={hint.text} />;
   }
   return (
     <Typography variant="bodySmall" color="textSecondary" align="center">
-      {hint?.text}
+      {hint.text}
     </Typography>
   );
 }
@@ -66,7 +66,7 @@ export function FirstValue({ viewModel }: EntryEditorProps) {
       </View>
       <View style={styles.caption}>
         <Caption viewModel={viewModel} />
-        {hint?.goalFraction !== undefined && (
+        {hint.goalFraction !== undefined && (
           <ProgressBar
             label={t('entryEditor.goal.progress')}
             fraction={hint.goalFraction}

@@ -3,6 +3,7 @@ import { Keyboard, Platform, Pressable, TextInput, View } from 'react-native';
 import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import type { ValuePart } from '../../../i18n/valueText';
+import type { ColorName } from '../../../theme';
 import type { ValueKey } from '../services/entryDraft';
 import { LINE_HEIGHT_RATIO, useStyles } from '../styles/ValueInput.styles';
 import type { ValueInputs } from '../viewmodel/useValueInputs';
@@ -15,6 +16,7 @@ interface ValueInputProps {
   label: string;
   unit?: string;
   placeholder?: string;
+  placeholderColor: ColorName;
   fontSize: number;
   isInvalid: boolean;
   isPadVisible: boolean;
@@ -31,6 +33,7 @@ export function ValueInput({
   label,
   unit,
   placeholder = '0',
+  placeholderColor,
   fontSize,
   isInvalid,
   isPadVisible,
@@ -89,8 +92,10 @@ export function ValueInput({
           autoCorrect={false}
           inputMode="none"
           placeholder={placeholder}
-          placeholderTextColor={colors.textSecondary}
-          selectionColor={colors.accent}
+          placeholderTextColor={colors[placeholderColor]}
+          // The native selection lets a hardware keyboard or a paste replace the text too.
+          selection={isSelected ? { start: 0, end: text.length } : undefined}
+          selectionColor={isSelected ? 'transparent' : colors.accent}
           style={[styles.text, styles.input, isInvalid && styles.invalid, { fontSize }]}
           value={text}
           onChangeText={changedText => inputs.changeText(valueKey, part, changedText)}

@@ -40,6 +40,9 @@ export function ValueInputGroup({ viewModel, valueKey, maxFontSize, style }: Val
   const isValue1 = valueKey === 'value1';
   const measurement = getMeasurement(metric, isValue1 ? 1 : 2);
   const name = isValue1 ? t('entryEditor.value') : formatValue2Name(metric);
+  const showsRange = isValue1 && form.durationMode === 'range';
+  const isInvalid = form.errors[valueKey] !== undefined;
+  const textColor = isInvalid ? 'error' : 'text';
 
   function describeInputs(): InputDescription[] {
     if (measurement.kind !== 'duration') {
@@ -47,8 +50,7 @@ export function ValueInputGroup({ viewModel, valueKey, maxFontSize, style }: Val
       const placeholder = measurement.kind === 'rating' ? '–' : undefined;
       return [{ part: 'number', label: name, unit, placeholder }];
     }
-    const hidesSeconds =
-      isValue1 && form.durationMode === 'range' && form.draft.value1.seconds === '';
+    const hidesSeconds = showsRange && form.draft.value1.seconds === '';
     return DURATION_PARTS.filter(part => !(hidesSeconds && part === 'seconds')).map(part => {
       const detail = t(`entryEditor.partLabel.${part}`);
       const label = isValue1 ? detail : t('entryEditor.qualifiedLabel', { name, detail });
@@ -74,7 +76,9 @@ export function ValueInputGroup({ viewModel, valueKey, maxFontSize, style }: Val
           inputs={inputs}
           valueKey={valueKey}
           fontSize={clamp(fittedFontSize, MIN_FONT_SIZE, maxFontSize)}
-          isInvalid={form.errors[valueKey] !== undefined}
+          // In a range, an empty part is a computed 0.
+          placeholderColor={showsRange ? textColor : 'textSecondary'}
+          isInvalid={isInvalid}
           isPadVisible={viewModel.isPadVisible}
           {...description}
         />

@@ -7,8 +7,9 @@ import { aggregateTotal, groupByPeriod, type Total } from '../../../analytics/to
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
 import { joinValueParts, roundAverage } from '../../../i18n/valueFormatter';
+import type { Entry } from '../../../models/entry';
 import { getMeasurement, type Measurement } from '../../../models/measurement';
-import { getGoal, type Goal } from '../../../models/metric';
+import { getGoal, type Goal, type Metric } from '../../../models/metric';
 
 export interface ValueHint {
   text: string;
@@ -83,6 +84,11 @@ export function buildGoalHint(
     isGoalMet: satisfiesGoal(periodValue, goal) && !(isSum && goal.direction === 'atMost'),
     goalFraction: isSum && goal.value > 0 ? periodValue / goal.value : undefined,
   };
+}
+
+export function buildSavedValueHint(entry: Entry, metric: Metric, formatter: Formatter): ValueHint {
+  const value = joinValueParts(formatter.formatEntryParts(entry, metric));
+  return { text: metric.kind === 'event' ? value : i18n.t('entryEditor.savedValue', { value }) };
 }
 
 export function buildLastEntryHint(history: MetricHistory, formatter: Formatter): ValueHint {

@@ -1,7 +1,12 @@
 import { useMemo } from 'react';
 import type { DayIndex } from '../../../analytics/day';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { buildGoalHint, buildLastEntryHint, type ValueHint } from '../services/valueHint';
+import {
+  buildGoalHint,
+  buildLastEntryHint,
+  buildSavedValueHint,
+  type ValueHint,
+} from '../services/valueHint';
 import type { EntryForm } from './useEntryForm';
 import type { EntrySource } from './useEntrySource';
 
@@ -9,7 +14,7 @@ export function useValueHint(
   { fields, errors }: EntryForm,
   { history, entry }: EntrySource,
   entryDay: DayIndex,
-): ValueHint | undefined {
+): ValueHint {
   const formatter = useFormatter();
   const historyWithoutEntry = useMemo(
     () =>
@@ -19,5 +24,10 @@ export function useValueHint(
   const value = history.metric.kind === 'event' ? 1 : fields.value1;
   const validValue = errors.value1 ? undefined : value;
   const goalHint = buildGoalHint(historyWithoutEntry, entryDay, validValue, formatter);
-  return goalHint ?? (entry ? undefined : buildLastEntryHint(history, formatter));
+  return (
+    goalHint ??
+    (entry
+      ? buildSavedValueHint(entry, history.metric, formatter)
+      : buildLastEntryHint(history, formatter))
+  );
 }
