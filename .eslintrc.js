@@ -34,6 +34,11 @@ function restrictImports(...patterns) {
       {
         paths: [
           { name: 'lodash', message: 'Import lodash/<function>: Metro has no tree shaking.' },
+          {
+            name: 'd3-array',
+            importNames: ['median', 'quantile'],
+            message: 'Use quantileSorted: Float64Array.from reads an iterator as empty on Hermes.',
+          },
         ],
         patterns: [...SOURCE_RESTRICTIONS, ...patterns],
       },

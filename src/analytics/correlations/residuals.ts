@@ -1,4 +1,4 @@
-import { deviation, mean, quantile, sum } from 'd3-array';
+import { deviation, mean, quantileSorted, sort, sum } from 'd3-array';
 import clamp from 'lodash/clamp';
 import times from 'lodash/times';
 import { DAYS_PER_WEEK } from '../../utils/time';
@@ -32,8 +32,9 @@ function sumProducts(first: DailyValues, second: DailyValues): number {
 }
 
 function clampOutliers(values: DailyValues): DailyValues {
-  const lowerQuartile = quantile(values, 0.25) ?? 0;
-  const upperQuartile = quantile(values, 0.75) ?? 0;
+  const sortedValues = sort(values.filter(value => value !== undefined));
+  const lowerQuartile = quantileSorted(sortedValues, 0.25) ?? 0;
+  const upperQuartile = quantileSorted(sortedValues, 0.75) ?? 0;
   const margin = OUTLIER_FENCE_IQR_COUNT * (upperQuartile - lowerQuartile);
   return margin === 0
     ? values
