@@ -47,8 +47,8 @@ export function DayCell({ activity, isSelected, showsWeekday, ...touchableProps 
         {formatDay(day, 'day')}
       </Typography>
       <View style={styles.dots}>
-        {metrics.slice(0, MAX_DOT_COUNT).map(({ colour }, index) => (
-          <View key={index} style={[styles.dot, { backgroundColor: colour }]} />
+        {metrics.slice(0, MAX_DOT_COUNT).map(({ id, colour }) => (
+          <View key={id} style={[styles.dot, { backgroundColor: colour }]} />
         ))}
       </View>
     </Touchable>

@@ -1,7 +1,7 @@
 import { groups } from 'd3-array';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getWeekday, listWeekdays, type DayIndex } from '../../../analytics/day';
+import { listWeekdays, type DayIndex } from '../../../analytics/day';
 import { getPeriodRange } from '../../../analytics/periods';
 import type { DayActivity } from '../../../analytics/timeline/activity';
 import { IconButton } from '../../../components/IconButton';
@@ -37,14 +37,14 @@ export function MonthCalendar({
   const { formatDay, formatWeekday } = useFormatter();
   const weeks = groups(days, ({ day }) => getPeriodRange(calendar, 'week', day).firstDay);
 
-  function renderWeek([firstDay, weekDays]: [DayIndex, DayActivity[]], weekIndex: number) {
+  function renderWeek([firstDay, weekDays]: [DayIndex, DayActivity[]]) {
     const leadingCellCount = weekDays[0].day - firstDay;
     return (
-      <View key={weekIndex} style={styles.week}>
+      <View key={firstDay} style={styles.week}>
         <View style={{ flex: leadingCellCount }} />
         {weekDays.map(activity => (
           <DayCell
-            key={getWeekday(activity.day)}
+            key={activity.day}
             activity={activity}
             isSelected={activity.day === selectedDay}
             onPress={() => onSelectDay(activity.day)}

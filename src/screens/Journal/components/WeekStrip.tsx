@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getWeekday } from '../../../analytics/day';
 import { useStyles } from '../styles/Calendar.styles';
 import { useActivity } from '../viewmodel/useActivity';
 import type { JournalProps } from '../viewmodel/useJournalViewModel';
@@ -21,7 +20,7 @@ export function WeekStrip({ viewModel }: JournalProps) {
       <View style={styles.week}>
         {byDay.map(activity => (
           <DayCell
-            key={getWeekday(activity.day)}
+            key={activity.day}
             showsWeekday
             activity={activity}
             isSelected={activity.day === selectedDay}
