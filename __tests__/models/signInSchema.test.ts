@@ -46,3 +46,7 @@ it('requires 8 characters only of a new password', () => {
 it('needs no password to request a reset code', () => {
   expect(validate('requestReset', { password: '' }).invalidFields).toEqual([]);
 });
+
+it.each(['user', 'user@example', 'a user@example.com'])('rejects the email "%s"', email => {
+  expect(validate('signIn', { email }).invalidFields).toEqual(['email']);
+});

@@ -6,7 +6,8 @@ export type SignInMode = 'signIn' | 'createAccount' | 'requestReset' | 'confirmR
 export type SignInField = 'email' | 'password' | 'resetCode' | 'serverUrl';
 export type SignInValues = Record<SignInField, string>;
 
-const email = Joi.string().email({ tlds: false });
+// email() rejects non-ASCII domains in React Native, whose URL has no Punycode.
+const email = Joi.string().pattern(/^[^\s@]+@[^\s@]+\.[^\s@]+$/);
 const newPassword = Joi.string().min(MIN_PASSWORD_LENGTH);
 // A query, fragment or user name would break the routes that are appended to the address.
 const serverUrl = Joi.string()
