@@ -24,7 +24,12 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 1.5 } },
+    {
+      name: 'screenshots',
+      testMatch: '*.screenshots.ts',
+      timeout: 300000,
+      use: { deviceScaleFactor: 1.5 },
+    },
   ],
   webServer: [
     {

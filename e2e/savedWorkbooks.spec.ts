@@ -2,7 +2,8 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { buildEntrySequence } from '../test/buildEntrySequence';
 import { buildMetric } from '../test/builders';
-import { authenticate, generateEmail, pressButton } from './support/account';
+import { authenticate, generateEmail } from './support/account';
+import { pressButton } from './support/controls';
 import { openExportScreen } from './support/openExportScreen';
 import { openAppWithRecords } from './support/seedApp';
 

@@ -1,8 +1,11 @@
 import { expect, test, type Page } from '@playwright/test';
+import { buildMetric } from '../../test/builders';
 import { buildWorkbookMetadata } from '../../test/fakes/FakeApi';
-import { authenticate, generateEmail, openAccountScreen, pressButton } from '../support/account';
+import { authenticate, generateEmail, openAccountScreen } from '../support/account';
+import { pressButton } from '../support/controls';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
+import { openAppWithRecords } from '../support/seedApp';
 
 async function captureWhenVisible(page: Page, text: string, screenName: string) {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
@@ -106,4 +109,39 @@ test('saved workbooks', async ({ page }) => {
 
   await pressButton(page, /2027-01-09/);
   await captureScreen(page, 'savedWorkbooks-menu');
+});
+
+test('saved workbooks: unavailable', async ({ page }) => {
+  await openApp(page);
+  await authenticate(page, 'Create account', generateEmail());
+  await page.route('**/api/workbooks', () => {});
+  await pressButton(page, /^Saved workbooks/);
+  await captureScreen(page, 'savedWorkbooks-loading');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'savedWorkbooks-offline');
+
+  await page.route('**/api/workbooks', route => route.fulfill({ status: 401 }));
+  await page.context().setOffline(false);
+  await expect(page.getByRole('button', { name: /^Sign in/ })).toBeVisible();
+  await captureScreen(page, 'savedWorkbooks-signedOut');
+});
+
+test('account: second phone', async ({ page }) => {
+  const email = generateEmail();
+  await openApp(page, '/?demo');
+  await authenticate(page, 'Create account', email);
+  await pressButton(page, 'Sync');
+  await pressButton(page, 'Done');
+
+  await openAppWithRecords(page, { metrics: [buildMetric()] });
+  await authenticate(page, 'Sign in', email);
+  await pressButton(page, /^Save to server/);
+  await captureWhenVisible(page, 'Save to server?', 'account-confirmSave');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Restore from server/);
+  await pressButton(page, 'Replace this phone’s data');
+  await expect(page.getByRole('button', { name: 'Done' })).toBeVisible();
+  await captureScreen(page, 'account-restored');
 });

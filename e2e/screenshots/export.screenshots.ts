@@ -1,6 +1,7 @@
 import { test } from '@playwright/test';
 import { buildMetric } from '../../test/builders';
-import { authenticate, generateEmail, pressButton } from '../support/account';
+import { authenticate, generateEmail } from '../support/account';
+import { pressButton } from '../support/controls';
 import { captureScreen } from '../support/captureScreen';
 import { longNameMetric } from '../support/longTextRecords';
 import { openApp } from '../support/openApp';

@@ -1,15 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
+import { pressButton, selectOption } from './controls';
 
 export const E2E_PASSWORD = 'e2e-password';
 
 /** The test database is kept between runs, so each test registers its own account. */
 export function generateEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function openAccountScreen(page: Page): Promise<void> {
@@ -25,7 +22,7 @@ export async function authenticate(
 ): Promise<void> {
   await openAccountScreen(page);
   await pressButton(page, 'Sign in or create account');
-  await page.getByRole('radio', { name: mode }).click();
+  await selectOption(page, mode);
   await page.getByLabel('Email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(E2E_PASSWORD);
   await pressButton(page, mode);

@@ -20,7 +20,7 @@ export const signIn = {
       link: 'Back to sign in',
     },
     confirmReset: {
-      title: 'Choose a new password',
+      title: 'Reset password',
       description:
         'If {{email}} has an account, a code is on its way there. It works for 15 minutes.',
       submit: 'Change password',
