@@ -24,9 +24,11 @@ function generateOccurrences(random, getProbability) {
 const GENERATORS = {
   noise: random => generateNoise(random),
   trend: random => generateNoise(random, index => index / 20),
+  growth: random => generateNoise(random, () => 5).map((value, index) => value * 1.02 ** index),
   season: random => generateNoise(random, index => 2 * Math.sin(index / 20)),
   weekly: random => generateNoise(random, index => (index % 7 < 2 ? 3 : 0)),
   weeklyEvent: random => generateOccurrences(random, index => (index % 7 < 2 ? 0.7 : 0.15)),
+  weekendHabit: random => generateOccurrences(random, index => (index % 7 === 0 ? 0.5 : 0.01)),
   rareEvent: random => generateOccurrences(random, () => 0.06),
   skewed: random => generateNoise(random).map(Math.exp),
   autocorrelated: random => generateAutoregression(random, 0.8),
@@ -50,6 +52,8 @@ describe('searchCorrelations on 100 data sets of 20 metrics', () => {
     [['noise', 'trend', 'season', 'weekly', 'weeklyEvent']],
     [['autocorrelated', 'randomWalk']],
     [['rareEvent', 'skewed']],
+    [['weekendHabit']],
+    [['growth']],
   ])('finds nothing in at least 90 when the metrics are unrelated: %j', generatorNames => {
     const emptyReportCount = countDataSets(random => {
       const metrics = generateUnrelatedMetrics(random, 20, generatorNames);

@@ -16,8 +16,8 @@ export interface Residuals {
   values: DailyValues;
   /** The correlation of each value with that of the next day. */
   autocorrelation: number;
-  /** The mean square of the values at each index modulo 7. The variance of all values is 1. */
-  weekdayVariances: number[];
+  /** The expected variance on each day. The variance of all values is 1. */
+  variances: number[];
 }
 
 function mapDefined(
@@ -41,16 +41,25 @@ function clampOutliers(values: DailyValues): DailyValues {
     : mapDefined(values, value => clamp(value, lowerQuartile - margin, upperQuartile + margin));
 }
 
+/** Returns, for each day, the mean of its weekday. */
 function computeWeekdayMeans(values: DailyValues): number[] {
-  return times(
+  const meansByOffset = times(
     DAYS_PER_WEEK,
     offset => mean(values.filter((_, index) => index % DAYS_PER_WEEK === offset)) ?? 0,
   );
+  return values.map((_, index) => meansByOffset[index % DAYS_PER_WEEK]);
+}
+
+function computeMovingMeans(values: DailyValues): number[] {
+  return values.map((_, index) => {
+    const startIndex = Math.max(0, index - MOVING_MEAN_RADIUS_DAYS);
+    return mean(values.slice(startIndex, index + MOVING_MEAN_RADIUS_DAYS + 1)) ?? 0;
+  });
 }
 
 function subtractWeekdayMeans(values: DailyValues): DailyValues {
   const weekdayMeans = computeWeekdayMeans(values);
-  return mapDefined(values, (value, index) => value - weekdayMeans[index % DAYS_PER_WEEK]);
+  return mapDefined(values, (value, index) => value - weekdayMeans[index]);
 }
 
 /** Subtracts the least-squares fit of one slope and one intercept for each weekday. */
@@ -62,10 +71,15 @@ function subtractWeekdaysAndSlope(values: DailyValues): DailyValues {
 }
 
 function subtractMovingMean(values: DailyValues): DailyValues {
-  return mapDefined(values, (value, index) => {
-    const startIndex = Math.max(0, index - MOVING_MEAN_RADIUS_DAYS);
-    return value - (mean(values.slice(startIndex, index + MOVING_MEAN_RADIUS_DAYS + 1)) ?? 0);
-  });
+  const movingMeans = computeMovingMeans(values);
+  return mapDefined(values, (value, index) => value - movingMeans[index]);
+}
+
+/** Multiplies the variance of each day's weekday by that of the days around it. */
+function estimateVariances(standardizedResiduals: DailyValues): number[] {
+  const squares = mapDefined(standardizedResiduals, value => value * value);
+  const movingVariances = computeMovingMeans(squares);
+  return computeWeekdayMeans(squares).map((variance, index) => variance * movingVariances[index]);
 }
 
 function estimateAutocorrelation(residuals: DailyValues): number {
@@ -90,6 +104,6 @@ export function computeResiduals(dailyValues: DailyValues): Residuals | undefine
   return {
     values,
     autocorrelation: estimateAutocorrelation(values),
-    weekdayVariances: computeWeekdayMeans(mapDefined(values, value => value * value)),
+    variances: estimateVariances(values),
   };
 }

@@ -1,6 +1,3 @@
-import meanBy from 'lodash/meanBy';
-import times from 'lodash/times';
-import { DAYS_PER_WEEK } from '../../utils/time';
 import { countFittedParameters, type Residuals } from './residuals';
 
 export const MIN_PAIRED_DAY_COUNT = 30;
@@ -9,8 +6,6 @@ const MIN_COEFFICIENT = 0.3;
 const MIN_DAILY_T_SCORE = 3;
 /** The accepted probability that unrelated metrics yield any correlation. */
 const FAMILY_ERROR_RATE = 0.05;
-
-const WEEKDAY_OFFSETS = times(DAYS_PER_WEEK);
 
 export interface CorrelationTest {
   /** Pearson's r of the residuals. */
@@ -21,10 +16,13 @@ export interface CorrelationTest {
   dailyTScore: number;
 }
 
-// This loop runs 59,700 times for 200 metrics, so it allocates nothing for a day.
+/**
+ * nullVariance is the variance of sumXY if x and y are unrelated and their days are independent.
+ * The function runs 59,700 times for 200 metrics, so it allocates nothing for a day.
+ */
 function sumPairedDays(
-  { values: xValues }: Residuals,
-  { values: yValues }: Residuals,
+  { values: xValues, variances: xVariances }: Residuals,
+  { values: yValues, variances: yVariances }: Residuals,
   lagDays: number,
 ) {
   let dayCount = 0;
@@ -34,6 +32,7 @@ function sumPairedDays(
   let sumYY = 0;
   let sumXY = 0;
   let sumXXYY = 0;
+  let nullVariance = 0;
   const endIndex = xValues.length - lagDays;
   for (let index = 0; index < endIndex; index++) {
     const x = xValues[index];
@@ -46,20 +45,24 @@ function sumPairedDays(
       sumYY += y * y;
       sumXY += x * y;
       sumXXYY += x * x * y * y;
+      nullVariance += xVariances[index] * yVariances[index + lagDays];
     }
   }
-  return { dayCount, daySpan: lastIndex - firstIndex + 1, sumXX, sumYY, sumXY, sumXXYY };
+  return {
+    dayCount,
+    daySpan: lastIndex - firstIndex + 1,
+    sumXX,
+    sumYY,
+    sumXY,
+    sumXXYY,
+    nullVariance,
+  };
 }
 
-/** Returns the factor by which shared structure raises the variance of a chance coefficient. */
-function estimateVarianceInflation(x: Residuals, y: Residuals): number {
+/** Returns the factor by which shared autocorrelation raises the variance of a chance coefficient. */
+function computeBartlettFactor(x: Residuals, y: Residuals): number {
   const sharedAutocorrelation = Math.max(0, x.autocorrelation * y.autocorrelation);
-  const bartlettFactor = (1 + sharedAutocorrelation) / (1 - sharedAutocorrelation);
-  const weekdayFactor = meanBy(
-    WEEKDAY_OFFSETS,
-    offset => x.weekdayVariances[offset] * y.weekdayVariances[offset],
-  );
-  return Math.max(1, bartlettFactor * weekdayFactor);
+  return (1 + sharedAutocorrelation) / (1 - sharedAutocorrelation);
 }
 
 /** Tests x against the y that follows it by lagDays. Returns undefined with too few paired days. */
@@ -68,13 +71,19 @@ export function testCorrelation(
   y: Residuals,
   lagDays: number,
 ): CorrelationTest | undefined {
-  const { dayCount, daySpan, sumXX, sumYY, sumXY, sumXXYY } = sumPairedDays(x, y, lagDays);
+  const { dayCount, daySpan, sumXX, sumYY, sumXY, sumXXYY, nullVariance } = sumPairedDays(
+    x,
+    y,
+    lagDays,
+  );
   if (dayCount < MIN_PAIRED_DAY_COUNT) {
     return undefined;
   }
   const coefficient = sumXY / Math.sqrt(sumXX * sumYY);
-  const effectiveDayCount =
-    (dayCount - countFittedParameters(daySpan)) / estimateVarianceInflation(x, y);
+  // Above 1 when x and y vary most on the same days.
+  const sharedVarianceFactor = Math.max(1, (dayCount * nullVariance) / (sumXX * sumYY));
+  const varianceInflation = computeBartlettFactor(x, y) * sharedVarianceFactor;
+  const effectiveDayCount = (dayCount - countFittedParameters(daySpan)) / varianceInflation;
   const fisherZ = Math.atanh(Math.min(1, Math.abs(coefficient)));
   return {
     coefficient,
