@@ -80,6 +80,11 @@ export function getGoal({ goalValue, goalDirection, goalPeriod }: GoalFields): G
   return { value: goalValue, direction: goalDirection ?? 'atLeast', period: goalPeriod ?? 'day' };
 }
 
+/** Returns the sort key of the home screen. */
+export function getMetricOrder({ order, createdAt }: Metric): number {
+  return order ?? Date.parse(createdAt);
+}
+
 export function isCategory(text: string): text is Category {
   return CATEGORIES.some(category => category === text);
 }

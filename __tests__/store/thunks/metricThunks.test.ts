@@ -124,12 +124,27 @@ it('moves an archived metric out of the active list', () => {
   expect(selectArchivedMetrics(store.getState())).toMatchObject([{ name: 'Water' }]);
 });
 
-it('lists a new metric after the reordered ones', () => {
-  const [first, second] = [addMetric({ name: 'A' }), addMetric({ name: 'B' })];
-  store.dispatch(reorderMetrics([second.id, first.id]));
-  addMetric({ name: 'C' });
+describe('reorderMetrics', () => {
+  const metrics = ['A', 'B', 'C'].map((name, index) =>
+    buildMetric({ name, createdAt: `2020-01-0${index + 1}T10:00:00.000Z` }),
+  );
+  const [firstId, secondId, thirdId] = metrics.map(metric => metric.id);
 
-  expect(getActiveNames()).toEqual(['B', 'A', 'C']);
+  it('lists a new metric after the reordered ones', async () => {
+    store = await loadTestStore({ records: { metrics } });
+    store.dispatch(reorderMetrics([thirdId, firstId, secondId]));
+    addMetric({ name: 'D' });
+
+    expect(getActiveNames()).toEqual(['C', 'A', 'B', 'D']);
+  });
+
+  it('moves metrics that have the same order', async () => {
+    const tiedMetrics = metrics.map(metric => ({ ...metric, order: 0 }));
+    store = await loadTestStore({ records: { metrics: tiedMetrics } });
+    store.dispatch(reorderMetrics([thirdId, secondId, firstId]));
+
+    expect(getActiveNames()).toEqual(['C', 'B', 'A']);
+  });
 });
 
 describe('deleteMetric', () => {

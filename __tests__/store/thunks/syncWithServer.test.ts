@@ -8,7 +8,7 @@ import {
   syncWithServer,
 } from '../../../src/store/thunks/backupThunks';
 import { createEntry, deleteEntry, updateEntry } from '../../../src/store/thunks/entryThunks';
-import { deleteMetric, updateMetric } from '../../../src/store/thunks/metricThunks';
+import { deleteMetric, reorderMetrics, updateMetric } from '../../../src/store/thunks/metricThunks';
 import { buildEntrySequence } from '../../../test/buildEntrySequence';
 import { buildChartConfig, buildDailyEntries, buildMetric, TEST_NOW } from '../../../test/builders';
 import { FakeKeychain } from '../../../test/fakes/FakeKeychain';
@@ -183,6 +183,19 @@ describe('conflicts', () => {
     await syncInOrder(phoneB, phoneA);
 
     expect([getValues(phoneA), getValues(phoneB)]).toEqual([[2], [2]]);
+  });
+
+  it('keeps a metric deleted on A after a stale B swaps two other metrics', async () => {
+    const [tea, coffee] = ['2026-07-01T10:00:00.000Z', '2026-07-01T11:00:00.000Z'].map(createdAt =>
+      buildMetric({ createdAt }),
+    );
+    phoneB.dispatch(recordsEdited({ metrics: [tea, coffee] }));
+    phoneA.dispatch(deleteMetric(metric.id));
+    setClock('12:01');
+    phoneB.dispatch(reorderMetrics([metric.id, coffee.id, tea.id]));
+    await syncInOrder(phoneA, phoneB);
+
+    expect(getVisibleRecords(phoneB).metrics).toMatchObject([{ id: coffee.id }, { id: tea.id }]);
   });
 
   it.each([

@@ -2,13 +2,13 @@ import { createSelector } from '@reduxjs/toolkit';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import { isLive } from '../../models/localRecords';
-import type { Metric } from '../../models/metric';
+import { getMetricOrder, type Metric } from '../../models/metric';
 import type { RootState } from '../rootReducer';
 
-/** Active and archived metrics in display order. A metric without `order` sorts last. */
+/** Active and archived metrics in display order. */
 export const selectMetrics = createSelector(
   [(state: RootState) => state.records.metrics],
-  metrics => sortBy(metrics.filter(isLive), ['order', 'createdAt']),
+  metrics => sortBy(metrics.filter(isLive), [getMetricOrder, 'createdAt']),
 );
 
 export const selectActiveMetrics = createSelector([selectMetrics], metrics =>

@@ -40,7 +40,7 @@ export function updateChart(chartId: string, changes: Partial<ChartOptions>): Ap
 export function reorderCharts(orderedChartIds: string[]): AppThunk {
   return (dispatch, getState) => {
     const charts = orderedChartIds.flatMap(chartId => selectChart(getState(), chartId) ?? []);
-    dispatch(recordsEdited({ chartConfigs: reorderRecords(charts, orderedChartIds) }));
+    dispatch(recordsEdited({ chartConfigs: reorderRecords(charts, chart => chart.order) }));
   };
 }
 

@@ -7,7 +7,7 @@ import {
 import { MAX_METRIC_COUNT } from '../../models/limits';
 import type { Tombstone } from '../../models/localRecords';
 import { getMeasurement } from '../../models/measurement';
-import type { Metric } from '../../models/metric';
+import { getMetricOrder, type Metric } from '../../models/metric';
 import type { AppThunk } from '../appThunk';
 import { selectCombinedCharts, selectMetricCharts } from '../selectors/chartSelectors';
 import { selectMetric, selectMetrics } from '../selectors/metricSelectors';
@@ -94,8 +94,8 @@ export function setMetricArchived(metricId: string, archived: boolean): AppThunk
 
 export function reorderMetrics(orderedMetricIds: string[]): AppThunk {
   return (dispatch, getState) => {
-    const metrics = reorderRecords(selectMetrics(getState()), orderedMetricIds);
-    dispatch(recordsEdited({ metrics }));
+    const metrics = orderedMetricIds.flatMap(metricId => selectMetric(getState(), metricId) ?? []);
+    dispatch(recordsEdited({ metrics: reorderRecords(metrics, getMetricOrder) }));
   };
 }
 

@@ -1,5 +1,6 @@
 import isUndefined from 'lodash/isUndefined';
 import omitBy from 'lodash/omitBy';
+import sortBy from 'lodash/sortBy';
 import { v4 as createId } from 'uuid';
 import type { Tombstone } from '../../models/localRecords';
 
@@ -33,14 +34,20 @@ export function createTombstone(previous: RecordVersion): Tombstone {
   return { id: previous.id, updatedAt: getNextUpdatedAt(previous), deleted: true };
 }
 
-/** Returns a next version of each record whose `order` differs from its index in orderedIds. */
-export function reorderRecords<T extends RecordVersion & { order?: number }>(
-  records: T[],
-  orderedIds: string[],
+/**
+ * Returns the next versions that put orderedRecords in that order. It redistributes their current
+ * `order` values, so a record that stays in position is not edited: its new updatedAt would override
+ * an edit or a deletion on another device.
+ */
+export function reorderRecords<T extends RecordVersion>(
+  orderedRecords: T[],
+  getOrder: (record: T) => number,
 ): T[] {
-  return records.flatMap(record => {
-    const order = orderedIds.indexOf(record.id);
-    const isMoved = order !== -1 && order !== record.order;
-    return isMoved ? [createNextVersion(record, { ...record, order })] : [];
+  const sortedOrders = sortBy(orderedRecords.map(getOrder));
+  let order = -1;
+  return orderedRecords.flatMap((record, index) => {
+    // Two devices can assign the same value.
+    order = Math.max(sortedOrders[index], order + 1);
+    return order === getOrder(record) ? [] : [createNextVersion(record, { ...record, order })];
   });
 }
