@@ -1,9 +1,4 @@
-import {
-  findEntryIndex,
-  findLowerBound,
-  findUpperBound,
-  groupEntriesByMetric,
-} from '../../src/models/entryList';
+import { findLowerBound, findUpperBound, groupEntriesByMetric } from '../../src/models/entryList';
 import { buildEntry } from '../../test/builders';
 
 const MORNING = '2026-06-30T08:00:00.000Z';
@@ -48,15 +43,5 @@ describe('findLowerBound', () => {
 describe('findUpperBound', () => {
   it('returns the index after equal timestamps', () => {
     expect(findUpperBound(ENTRIES, NOON)).toBe(3);
-  });
-});
-
-describe('findEntryIndex', () => {
-  it('finds an entry among equal timestamps', () => {
-    expect(findEntryIndex(ENTRIES, ENTRIES[2])).toBe(2);
-  });
-
-  it('returns -1 for an unknown id', () => {
-    expect(findEntryIndex(ENTRIES, { id: 'unknown', timestamp: NOON })).toBe(-1);
   });
 });

@@ -5,7 +5,7 @@ import { getRecentRange } from './ranges';
 import { computeCurrentStreak, getStreakPeriod } from './streaks';
 import { computeDailyValues, type DailyValues } from './totals';
 
-export const SPARKLINE_DAY_COUNT = 14;
+const SPARKLINE_DAY_COUNT = 14;
 
 /** The data of a home screen card. */
 export interface MetricSummary extends EntryOverview {

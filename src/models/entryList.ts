@@ -46,17 +46,3 @@ export function findLowerBound(entries: EntryList, timestamp: string): number {
 export function findUpperBound(entries: EntryList, timestamp: string): number {
   return findPartitionIndex(entries, entry => entry.timestamp <= timestamp);
 }
-
-/** Returns -1 when no entry has both id and timestamp. */
-export function findEntryIndex(
-  entries: EntryList,
-  { id, timestamp }: Pick<Entry, 'id' | 'timestamp'>,
-): number {
-  const endIndex = findUpperBound(entries, timestamp);
-  for (let index = findLowerBound(entries, timestamp); index < endIndex; index++) {
-    if (entries[index].id === id) {
-      return index;
-    }
-  }
-  return -1;
-}

@@ -2,9 +2,9 @@ import { v4 as createId } from 'uuid';
 import type { Schemas, Workbook } from '../../src/repositories/backup/apiTypes';
 import { FakeBackup, type StoredRecordSet } from './FakeBackup';
 
-export const FAKE_RESET_CODE = '12345678';
+const FAKE_RESET_CODE = '12345678';
 /** The content of every saved workbook. */
-export const FAKE_WORKBOOK_BYTES = [0x50, 0x4b, 0x03, 0x04];
+const FAKE_WORKBOOK_BYTES = [0x50, 0x4b, 0x03, 0x04];
 
 export interface FakeUser {
   userId: string;

@@ -7,7 +7,7 @@ import {
 import { createBackupService } from '../../src/repositories/backup/backupService';
 import { FakeApi, type FakeRequest, type FakeResponse } from './FakeApi';
 
-export const FAKE_SERVER_URL = 'https://backup.test';
+const FAKE_SERVER_URL = 'https://backup.test';
 
 /** The credentials of FakeServer's `user`. */
 export const FAKE_CREDENTIALS = {

@@ -4,7 +4,7 @@ import type { MetricHistory } from '../history';
 import { createOccurrenceSequences, type ReminderOccurrence } from './occurrences';
 
 /** iOS discards pending notifications beyond this count. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 64;
+const MAX_PENDING_NOTIFICATION_COUNT = 64;
 
 /** Two reminders of one metric that coincide have the same id, and fire once. */
 export function getOccurrenceId({ metric, fireAt }: ReminderOccurrence): string {
