@@ -16,6 +16,14 @@ describe('computeSeries', () => {
     expect(points.map(point => point.isPartial)).toEqual([true, false, true]);
   });
 
+  it('marks the difference from a partial week as partial', () => {
+    const history = buildHistory({ valuesByDate: { '2026-06-10': 1 } });
+
+    const points = computePoints(history, { range: 'all', grouping: 'week', difference: true });
+
+    expect(points.map(point => point.isPartial)).toEqual([true, false, true]);
+  });
+
   it('sums only the days in range of a partial month', () => {
     const history = buildHistory({ valuesByDate: { '2026-06-01': 1, '2026-06-29': 2 } });
 

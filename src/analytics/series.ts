@@ -21,13 +21,15 @@ export function hasTimeAxis(grouping: Grouping): boolean {
 }
 
 // Object spread is too slow on Hermes for a series with one point for each entry.
-function replaceValue(point: SeriesPoint, value: number): SeriesPoint {
-  const { key, start, end, entryCount, isPartial, entry } = point;
+function replaceValue(point: SeriesPoint, value: number, isPartial = point.isPartial): SeriesPoint {
+  const { key, start, end, entryCount, entry } = point;
   return { key, start, end, value, entryCount, isPartial, entry };
 }
 
 function computeDifferences(points: SeriesPoint[]): SeriesPoint[] {
-  return pairs(points, (previous, point) => replaceValue(point, point.value - previous.value));
+  return pairs(points, (previous, point) =>
+    replaceValue(point, point.value - previous.value, previous.isPartial || point.isPartial),
+  );
 }
 
 function accumulateValues(points: SeriesPoint[]): SeriesPoint[] {

@@ -20,7 +20,7 @@ export interface SeriesPoint {
   end: number;
   value: number;
   entryCount: number;
-  /** True for a week or month that the range cuts. */
+  /** True for a week or month that the range cuts, and for the difference from one. */
   isPartial: boolean;
   /** Defined for grouping 'none'. */
   entry?: Entry;
