@@ -30,6 +30,18 @@ it.each([
     'a timestamp with an offset',
     { entries: [buildEntry({ metricId, timestamp: '2026-06-30T20:00:00+02:00' })] },
   ],
+  [
+    'a timestamp on day 32',
+    { entries: [buildEntry({ metricId, timestamp: '2026-01-32T10:00:00.000Z' })] },
+  ],
+  [
+    'a range that ends in month 13',
+    { chartConfigs: [buildChartConfig({ range: { from: '2026-01-01', to: '2026-13-01' } })] },
+  ],
+  [
+    'a reminder on weekday 7',
+    { metrics: [buildMetric({ reminders: [{ time: '08:00', weekdays: [7] }] })] },
+  ],
   ['a metricId that is not a UUID', { entries: [buildEntry({ metricId: 'metrics' })] }],
   ['null after 6,000 valid entries', { entries: [...buildEntrySequence(metricId, 6000), null] }],
 ])('rejects %s', async (_name, fields) => {

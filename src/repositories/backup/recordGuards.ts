@@ -1,6 +1,8 @@
+import times from 'lodash/times';
 import { CHART_TYPES, COMBINE_OPERATIONS, GROUPINGS } from '../../models/chartConfig';
 import { RANGE_PRESETS } from '../../models/dateRange';
 import { AGGREGATES, GOAL_DIRECTIONS, METRIC_KINDS, PERIODS } from '../../models/metric';
+import { DAYS_PER_WEEK } from '../../utils/time';
 import type { Schemas } from './apiTypes';
 import {
   hasShape,
@@ -18,13 +20,17 @@ import {
 
 export const isId = matchesPattern(/^[0-9a-f-]{36}$/);
 export const isTimestamp = matchesPattern(
-  /^\d{4}-(?:0[1-9]|1[0-2])-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d\.\d{3}Z$/,
+  /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/,
 );
-const isDateKey = matchesPattern(/^\d{4}-\d\d-\d\d$/);
+const isWeekday = isOneOf(times(DAYS_PER_WEEK));
+
+function isDateKey(value: unknown): value is string {
+  return isString(value) && isTimestamp(`${value}T00:00:00.000Z`);
+}
 
 const isReminder = hasShape<Schemas['Reminder']>({
   time: matchesPattern(/^\d\d:\d\d$/),
-  weekdays: isOptional(isArrayOf(isNumber)),
+  weekdays: isOptional(isArrayOf(isWeekday)),
   intervalDays: isOptional(isNumber),
 });
 
@@ -71,7 +77,7 @@ const isChartFilters = hasShape<Schemas['ChartFilters']>({
   min: isOptional(isNumber),
   max: isOptional(isNumber),
   noteContains: isOptional(isString),
-  weekdays: isOptional(isArrayOf(isNumber)),
+  weekdays: isOptional(isArrayOf(isWeekday)),
 });
 
 const isChartConfig = hasShape<Schemas['ChartConfig']>({
