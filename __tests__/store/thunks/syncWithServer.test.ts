@@ -84,6 +84,18 @@ describe('the request', () => {
     ]);
   });
 
+  it('has only the tombstone of a metric that was deleted before the first sync', async () => {
+    const phone = await loadSignedInStore(server, { records });
+    phone.dispatch(deleteMetric(metric.id));
+    await syncInOrder(phone);
+
+    expect(server.requests.at(-1).body).toMatchObject({
+      metrics: [{ id: metric.id, deleted: true }],
+      entries: [],
+      chartConfigs: [],
+    });
+  });
+
   it('has every record after more than 5,000 edits', async () => {
     phoneA.dispatch(recordsEdited({ entries: buildEntrySequence(metric.id, 5001) }));
 

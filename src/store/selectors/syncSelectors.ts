@@ -1,8 +1,10 @@
 import sumBy from 'lodash/sumBy';
+import type { LocalRecords } from '../../models/localRecords';
 import { MS_PER_DAY } from '../../utils/time';
 import type { RootState } from '../rootReducer';
 import { selectDefaultServerUrl, selectIsOnline, selectNow } from '../slices/deviceSlice';
 import { selectAccount, selectIsSignedIn, selectLastServerUrl } from '../slices/sessionSlice';
+import { purgeHiddenRecords } from '../sync/purgeRecords';
 
 const SYNC_OVERDUE_MS = 7 * MS_PER_DAY;
 
@@ -25,11 +27,20 @@ export function selectCustomServerUrl(state: RootState): string | undefined {
   return serverUrl === selectDefaultServerUrl(state) ? undefined : serverUrl;
 }
 
+/**
+ * Returns the records that a sync without a cursor uploads. The first sync omits the entries and
+ * charts of deleted metrics, because no other device has such a metric to revive.
+ */
+export function selectFullSyncRecords({ sync, records }: RootState): LocalRecords {
+  return sync.userId === undefined ? purgeHiddenRecords(records) : records;
+}
+
 /** The number of records that the next sync uploads. */
-export function selectPendingChangeCount({ sync, records }: RootState): number {
-  if (sync.cursor) {
-    return sync.pendingIds.length;
+export function selectPendingChangeCount(state: RootState): number {
+  if (state.sync.cursor) {
+    return state.sync.pendingIds.length;
   }
+  const records = selectFullSyncRecords(state);
   const entryCount = sumBy(Object.values(records.entriesByMetricId), entries => entries.length);
   return (
     records.metrics.length +

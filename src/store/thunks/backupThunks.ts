@@ -5,6 +5,7 @@ import type { AppThunk } from '../appThunk';
 import { flushStorage } from '../persistence';
 import type { RootState } from '../rootReducer';
 import { selectMetrics } from '../selectors/metricSelectors';
+import { selectFullSyncRecords } from '../selectors/syncSelectors';
 import { recordsSynchronized } from '../slices/recordsSlice';
 import { selectAccount } from '../slices/sessionSlice';
 import { serverDataDeleted } from '../slices/syncSlice';
@@ -95,7 +96,8 @@ export function syncWithServer(options: RequestOptions = {}): AppThunk<Promise<S
         }
       }
     }
-    return dispatch(exchangeRecords(collectAllRecords(getState().records), options));
+    const allRecords = collectAllRecords(selectFullSyncRecords(getState()));
+    return dispatch(exchangeRecords(allRecords, options));
   };
 }
 
