@@ -21,6 +21,11 @@ function upsertRecords<T extends { id: string }>(records: T[], changes: T[]): T[
 }
 
 function omitChangedRecords<T extends { id: string }>(records: T[], changes: EntryChange[]): T[] {
+  // One change is the usual case, and a Set lookup costs several times a comparison on Hermes.
+  if (changes.length === 1) {
+    const [{ id }] = changes;
+    return records.filter(record => record.id !== id);
+  }
   const changedIds = new Set(changes.map(change => change.id));
   return records.filter(record => !changedIds.has(record.id));
 }
@@ -34,16 +39,14 @@ function compareEntries(first: Entry, second: Entry): number {
 
 function applyToEntryList(entries: Entry[], changes: EntryChange[]): Entry[] {
   const unchangedEntries = omitChangedRecords(entries, changes);
-  const mergedEntries: Entry[] = [];
-  let index = 0;
+  const segments: Entry[][] = [];
+  let startIndex = 0;
   for (const entry of changes.filter(isLive).sort(compareEntries)) {
     const insertionIndex = findUpperBound(unchangedEntries, entry.timestamp);
-    while (index < insertionIndex) {
-      mergedEntries.push(unchangedEntries[index++]);
-    }
-    mergedEntries.push(entry);
+    segments.push(unchangedEntries.slice(startIndex, insertionIndex), [entry]);
+    startIndex = insertionIndex;
   }
-  return freeze(mergedEntries.concat(unchangedEntries.slice(index)));
+  return freeze([...segments, unchangedEntries.slice(startIndex)].flat());
 }
 
 function applyToTombstones(tombstones: EntryTombstone[], changes: EntryChange[]): EntryTombstone[] {

@@ -5,7 +5,8 @@ import { forEachBatch } from '../../utils/forEachBatch';
 import { applyChanges } from '../applyChanges';
 import { purgeHiddenRecords, purgeTombstones } from './purgeRecords';
 
-const ENTRIES_PER_STEP = 2000;
+const ENTRIES_PER_MERGE_STEP = 2000;
+const ENTRIES_PER_ORDERING_STEP = 10000;
 
 type EntryChanges = RecordChanges['entries'];
 
@@ -41,8 +42,15 @@ function omitRedundantEntries(changes: EntryChanges, records: LocalRecords): Ent
 }
 
 // A step scans the list of each metric that it touches, so one metric's entries must be adjacent.
-function orderByMetric(changes: EntryChanges): EntryChanges {
-  return Object.values(groupBy(changes, 'metricId')).flat();
+async function orderByMetric(changes: EntryChanges): Promise<EntryChanges> {
+  const changesByMetricId: Record<string, EntryChanges> = {};
+  await forEachBatch(changes, ENTRIES_PER_ORDERING_STEP, batch =>
+    batch.forEach(change => {
+      changesByMetricId[change.metricId] ??= [];
+      changesByMetricId[change.metricId].push(change);
+    }),
+  );
+  return Object.values(changesByMetricId).flat();
 }
 
 /**
@@ -58,7 +66,8 @@ export async function applySyncResponse(
   let records = applyChanges(localRecords, { metrics, chartConfigs });
   let receivedCount = metrics.length + chartConfigs.length;
 
-  await forEachBatch(orderByMetric(response.entries), ENTRIES_PER_STEP, batch => {
+  const entryChanges = await orderByMetric(response.entries);
+  await forEachBatch(entryChanges, ENTRIES_PER_MERGE_STEP, batch => {
     const entries = omitRedundantEntries(batch, localRecords);
     records = applyChanges(records, { entries });
     receivedCount += entries.length;
