@@ -3,7 +3,7 @@ import type { Entry } from '../models/entry';
 import { getEntryValue, getMeasurement, type ValueField } from '../models/measurement';
 import { normalizeSearchText } from '../utils/searchText';
 import { getWeekday, type DayIndex, type DayRange } from './day';
-import { forEachEntryInRange, type MetricHistory } from './history';
+import { forEachDaySlice, type MetricHistory } from './history';
 
 /** One value of an entry, with the day on which it counts. */
 export interface Sample {
@@ -37,15 +37,27 @@ export function createSampleFilter(filters: ChartFilters = {}): SampleFilter | u
 }
 
 /** Applies the range, value field and filter stages of the series pipeline, in timestamp order. */
-export function filterSamples(history: MetricHistory, query: SampleQuery): Sample[] {
-  const measurement = getMeasurement(history.metric, query.valueField);
+export function forEachSample(
+  history: MetricHistory,
+  query: SampleQuery,
+  visitSample: (value: number, day: DayIndex, entry: Entry) => void,
+): void {
+  const { metric, entries } = history;
+  const measurement = getMeasurement(metric, query.valueField);
   const matchesFilters = createSampleFilter(query.filters);
-  const samples: Sample[] = [];
-  forEachEntryInRange(history, query.range, (entry, day) => {
-    const value = getEntryValue(entry, measurement);
-    if (value !== undefined && (!matchesFilters || matchesFilters(value, day, entry))) {
-      samples.push({ value, day, entry });
+  forEachDaySlice(history, query.range, (day, startIndex, endIndex) => {
+    for (let index = startIndex; index < endIndex; index++) {
+      const entry = entries[index];
+      const value = getEntryValue(entry, measurement);
+      if (value !== undefined && (!matchesFilters || matchesFilters(value, day, entry))) {
+        visitSample(value, day, entry);
+      }
     }
   });
+}
+
+export function filterSamples(history: MetricHistory, query: SampleQuery): Sample[] {
+  const samples: Sample[] = [];
+  forEachSample(history, query, (value, day, entry) => samples.push({ value, day, entry }));
   return samples;
 }

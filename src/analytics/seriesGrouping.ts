@@ -6,7 +6,7 @@ import { HOURS_PER_DAY } from '../utils/time';
 import { getWeekday, listWeekdays, type DayIndex } from './day';
 import type { MetricHistory } from './history';
 import { createLocalTimeReader } from './localTime';
-import { filterSamples, type SampleQuery } from './samples';
+import { forEachSample, type SampleQuery } from './samples';
 import { aggregateTotal, groupByPeriod } from './totals';
 
 export interface SeriesPoint {
@@ -32,11 +32,13 @@ interface GroupingQuery extends SampleQuery {
 
 function listEntryPoints(history: MetricHistory, query: GroupingQuery): SeriesPoint[] {
   const { getFractionalDay } = createLocalTimeReader(history.calendar);
-  return filterSamples(history, query).map(({ value, day, entry }) => {
+  const points: SeriesPoint[] = [];
+  forEachSample(history, query, (value, day, entry) => {
     // An entry that counts on its end day can start before the range.
     const start = Math.max(query.range.firstDay, getFractionalDay(entry.timestamp));
-    return { key: day, start, end: start, value, entryCount: 1, isPartial: false, entry };
+    points.push({ key: day, start, end: start, value, entryCount: 1, isPartial: false, entry });
   });
+  return points;
 }
 
 function listPeriodPoints(
@@ -74,7 +76,7 @@ function listCyclePoints(
   getKey: (day: DayIndex, entry: Entry) => number,
 ): SeriesPoint[] {
   const totalsByKey = keys.map(() => ({ sum: 0, entryCount: 0 }));
-  filterSamples(history, query).forEach(({ value, day, entry }) => {
+  forEachSample(history, query, (value, day, entry) => {
     const total = totalsByKey[getKey(day, entry)];
     total.sum += value;
     total.entryCount++;
