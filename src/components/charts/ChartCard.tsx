@@ -25,7 +25,7 @@ interface ChartCardProps extends CardAppearance {
   headline?: ValueParts;
   readout?: Readout;
   onClearReadout?(): void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 function preventBreaksAfterNumbers(text: string): string {

@@ -1,11 +1,12 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { resolveChartOptions } from '../../analytics/charts/availability';
 import { computeChartData } from '../../analytics/charts/chartData';
 import type { DayIndex } from '../../analytics/day';
 import type { MetricHistory } from '../../analytics/history';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ChartOptions } from '../../models/chartConfig';
-import type { CardAppearance } from './ChartCard';
+import { ChartCard, type CardAppearance } from './ChartCard';
+import { DEFAULT_PLOT_HEIGHT } from './hooks/useViewport';
 import type { ChartContext } from './text/chartContext';
 import { formatChartTitle } from './text/chartTitle';
 import { CycleChart } from './types/CycleChart';
@@ -33,15 +34,19 @@ export function MetricChart({
   ...appearance
 }: MetricChartProps) {
   const formatter = useFormatter();
-  const { metric, calendar } = history;
-  const context = useMemo<ChartContext>(
-    () => ({ metric, calendar, formatter, options: resolveChartOptions(metric, options) }),
-    [metric, calendar, formatter, options],
+  const latestContext = useMemo(
+    () => ({ ...history, formatter, options: resolveChartOptions(history.metric, options) }),
+    [history, formatter, options],
   );
-  const data = useMemo(() => computeChartData(history, context.options), [history, context]);
-  const card = { ...appearance, title: formatChartTitle(context) };
-  const chartProps = { context, card, plotHeight };
+  // A deferred render yields between components, so large charts do not block input together.
+  const context = useDeferredValue<(MetricHistory & ChartContext) | null>(latestContext, null);
+  const data = useMemo(() => context && computeChartData(context, context.options), [context]);
+  const card = { ...appearance, title: formatChartTitle(context ?? latestContext) };
+  if (!context || !data) {
+    return <ChartCard minBodyHeight={plotHeight ?? DEFAULT_PLOT_HEIGHT} {...card} />;
+  }
 
+  const chartProps = { context, card, plotHeight };
   switch (data.type) {
     case 'empty':
       return <EmptyChart {...chartProps} data={data} />;
