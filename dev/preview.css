@@ -40,6 +40,12 @@ body {
   height: 100%;
 }
 
+/* A covered screen keeps its layout, as on a phone. At a size of 0, a list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 * {
   scrollbar-width: none;
 }
