@@ -63,11 +63,16 @@ describe('formatGoal', () => {
 describe('roundAverage', () => {
   it.each([
     [2104.6, 2105],
-    [78.43, 78.4],
-    [5.77, 5.8],
+    [102.433, 102.4],
+    [78.433, 78.4],
+    [5.767, 5.8],
     [0.4286, 0.43],
   ])('rounds %d to %d', (value, expected) => {
     expect(roundAverage(value)).toBe(expected);
+  });
+
+  it.each([102.4, 172.6, 78.45, 1.25])('keeps the single value %d', value => {
+    expect(roundAverage(value)).toBe(value);
   });
 
   it('keeps the cents of a currency', () => {

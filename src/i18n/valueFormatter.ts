@@ -16,6 +16,8 @@ import { getFractionDigits, type NumberFormatter } from './numberFormatter';
 const CURRENCY_PATTERN = /^[€$£]$/;
 const CURRENCY_FRACTION_DIGITS = 2;
 const ENTRY_SIGNIFICANT_DIGITS = 12;
+const EXACT_AVERAGE_FRACTION_DIGITS = 2;
+const MIN_WHOLE_AVERAGE = 1000;
 
 /** A value and its unit, separated so that they can differ in size. */
 export interface ValueParts {
@@ -34,12 +36,19 @@ export function joinValueParts({ figure, unit }: ValueParts): string {
   return unit ? `${figure} ${unit}` : figure;
 }
 
-/** Rounds an average for display: 363.33 to 363, 78.43 to 78.4, and a currency to cents. */
+/**
+ * Rounds an average for display: 2104.6 to 2105, 102.433 to 102.4, 0.4286 to 0.43, and a currency
+ * to cents. A value such as 78.45 is kept, because it can be the value of a single entry.
+ */
 export function roundAverage(value: number, unit = ''): number {
   if (CURRENCY_PATTERN.test(unit)) {
     return round(value, CURRENCY_FRACTION_DIGITS);
   }
-  return round(value, getFractionDigits(value, Math.abs(value) < 10 ? 2 : 3));
+  if (Math.abs(value) >= MIN_WHOLE_AVERAGE) {
+    return round(value);
+  }
+  const isExact = round(value, EXACT_AVERAGE_FRACTION_DIGITS) === value;
+  return isExact ? value : round(value, Math.max(1, getFractionDigits(value, 2)));
 }
 
 export function formatValue2Name({ value2Name }: Pick<Metric, 'value2Name'>): string {
