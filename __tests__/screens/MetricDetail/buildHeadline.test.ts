@@ -18,7 +18,7 @@ describe('buildHeadline', () => {
     ).toEqual({
       figure: '1,400',
       unit: 'of 2,000 ml today',
-      caption: 'Last entry 400 ml · 18:00',
+      caption: 'Last entry: 400 ml · 18:00',
     });
   });
 

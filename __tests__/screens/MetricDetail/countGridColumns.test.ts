@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { countGridColumns } from '../../../src/screens/MetricDetail/services/countGridColumns';
 
 describe('countGridColumns', () => {
@@ -9,7 +10,25 @@ describe('countGridColumns', () => {
   ])(
     'returns $expected for $figure at a gridWidth of $gridWidth',
     ({ figure, gridWidth, expected }) => {
-      expect(countGridColumns([{ value: { figure, unit: 'ml' } }], gridWidth)).toBe(expected);
+      const items = times(6, () => ({ value: { figure, unit: 'ml' } }));
+      expect(countGridColumns(items, gridWidth)).toBe(expected);
     },
   );
+
+  it('divides four items into two equal rows', () => {
+    expect(
+      countGridColumns(
+        times(4, () => ({ value: { figure: '3' } })),
+        326,
+      ),
+    ).toBe(2);
+  });
+
+  it('includes the icon of an active streak in the column width', () => {
+    const items = times(3, () => ({
+      value: { figure: '3,650', unit: 'days' },
+      isActiveStreak: true,
+    }));
+    expect(countGridColumns(items, 326)).toBe(2);
+  });
 });

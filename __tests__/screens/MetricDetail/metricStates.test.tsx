@@ -10,6 +10,12 @@ describe('Metric Detail', () => {
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
   });
 
+  it('does not ask for an entry when the goal is met without one', async () => {
+    await renderMetricDetail({ metric: { kind: 'event', goalValue: 0, goalDirection: 'atMost' } });
+
+    expect(screen.getByText(/^Add one only when there is something to count/)).toBeOnTheScreen();
+  });
+
   it('opens Entry Editor from the footer', async () => {
     const { user } = await renderMetricDetail();
 

@@ -96,6 +96,12 @@ describe('statistics card', () => {
     expect(screen.getByLabelText('Since last, 8h')).toBeOnTheScreen();
   });
 
+  it('shows no seconds for an event of the last minute', async () => {
+    await renderMetricDetail({ metric: { kind: 'event' }, entries: [{}] });
+
+    expect(screen.getByLabelText('Since last, Just now')).toBeOnTheScreen();
+  });
+
   it('shows a dash for an interval with one entry', async () => {
     await renderMetricDetail({ metric: { kind: 'event' }, entries: [{}] });
 

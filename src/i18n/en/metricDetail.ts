@@ -1,6 +1,8 @@
 export const metricDetail = {
   options: 'More options',
   emptyMessage: 'Add your first entry. Streaks, statistics and charts will grow from there.',
+  emptyLimitMessage:
+    'Add one only when there is something to count. Your streak grows as long as you stay within your goal.',
   archivedNotice: 'This metric is archived. Restore it to add entries.',
   restore: 'Restore metric',
   deleted: {
@@ -12,7 +14,7 @@ export const metricDetail = {
   summary: {
     notYet: 'Not yet',
     lastEntry: 'Last entry',
-    lastValue: 'Last entry {{value}}',
+    lastValue: 'Last entry: {{value}}',
     average: 'on average {{period}}',
   },
   streak: {
@@ -26,15 +28,7 @@ export const metricDetail = {
     },
     shortest: {
       label: 'Shortest streak',
-      explanation: 'The briefest run of {{periods}} that {{condition}}.',
-    },
-    unit: {
-      day_one: 'day',
-      day_other: 'days',
-      week_one: 'week',
-      week_other: 'weeks',
-      month_one: 'month',
-      month_other: 'months',
+      explanation: 'The shortest run of {{periods}} that {{condition}}.',
     },
     goalCondition: 'met your goal',
     entryCondition: 'had an entry',
@@ -92,6 +86,7 @@ export const metricDetail = {
         'The longest time from one entry to the next, once this range has two entries or more.',
     },
   },
+  justNow: 'Just now',
   noValueLabel: 'not enough entries',
   explanationHint: 'Explains this figure',
 };

@@ -38,7 +38,7 @@ export const MetricOverview = memo(function MetricOverviewContent({
     <View style={styles.container}>
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
       <SummaryCard history={history} />
-      {entries.length === 0 && <FirstEntryCard />}
+      {entries.length === 0 && <FirstEntryCard metric={metric} />}
       <StatisticsCard history={history} />
       {showsCharts && <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />}
     </View>

@@ -22,9 +22,16 @@ export function SummaryCard({ history }: { history: MetricHistory }) {
         <MetricBadge metric={metric} />
         <View accessible style={styles.texts}>
           <View style={styles.value}>
-            <Typography variant="title">{headline.figure}</Typography>
+            <Typography
+              variant="title"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.valuePart}
+            >
+              {headline.figure}
+            </Typography>
             {headline.unit !== undefined && (
-              <Typography variant="inlineUnit" color="textSecondary" style={styles.unit}>
+              <Typography variant="inlineUnit" color="textSecondary" style={styles.valuePart}>
                 {headline.unit}
               </Typography>
             )}

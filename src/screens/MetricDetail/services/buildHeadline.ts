@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import { getAttributedTimestamp, getTimestampDay } from '../../../analytics/calendar';
 import type { GoalProgress } from '../../../analytics/goals';
 import { getEntryOverview, type MetricHistory } from '../../../analytics/history';
+import { appendCaption } from '../../../components/charts/text/quantityText';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
 import { joinValueParts, roundAverage, type ValueParts } from '../../../i18n/valueFormatter';
@@ -9,10 +10,6 @@ import { getMeasurement, type Measurement } from '../../../models/measurement';
 
 export interface Headline extends ValueParts {
   caption?: string;
-}
-
-function appendToUnit({ figure, unit }: ValueParts, text: string): ValueParts {
-  return { figure, unit: compact([unit, text]).join(' ') };
 }
 
 /** Returns undefined while an averaged metric has no entry in the goal's period. */
@@ -27,10 +24,10 @@ function formatProgress(
   const period = i18n.t(`common.currentPeriod.${goal.period}`);
   if (measurement.aggregate === 'avg') {
     const average = formatter.formatAmountParts(roundAverage(value, measurement.unit), measurement);
-    return appendToUnit(average, i18n.t('metricDetail.summary.average', { period }));
+    return appendCaption(average, i18n.t('metricDetail.summary.average', { period }));
   }
   if (goal.value <= 0) {
-    return appendToUnit(formatter.formatAmountParts(value, measurement), period);
+    return appendCaption(formatter.formatAmountParts(value, measurement), period);
   }
   if (measurement.kind === 'boolean' && goal.direction === 'atLeast' && goal.value === 1) {
     return {

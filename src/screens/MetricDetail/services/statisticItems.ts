@@ -6,6 +6,7 @@ import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
 import { roundAverage, type ValueParts } from '../../../i18n/valueFormatter';
 import type { Measurement } from '../../../models/measurement';
+import { SECONDS_PER_MINUTE } from '../../../utils/time';
 
 /** A statistic as user text. */
 export interface StatisticItem {
@@ -75,7 +76,12 @@ function buildActiveDaysItem(source: StatisticsSource): StatisticItem {
 function listIntervalItems(statistics: Statistics, secondsSinceLast?: number): StatisticItem[] {
   const formatParts = (seconds: number) => ({ figure: formatInterval(seconds) });
   return [
-    buildItem('timeSinceLast', secondsSinceLast, formatParts),
+    // The clock updates once a minute, so a number of seconds would be out of date.
+    buildItem('timeSinceLast', secondsSinceLast, seconds =>
+      seconds < SECONDS_PER_MINUTE
+        ? { figure: i18n.t('metricDetail.justNow') }
+        : formatParts(seconds),
+    ),
     buildItem('intervalAverage', statistics.intervalAverageSeconds, formatParts),
     buildItem('intervalMinimum', statistics.intervalMinSeconds, formatParts),
     buildItem('intervalMaximum', statistics.intervalMaxSeconds, formatParts),

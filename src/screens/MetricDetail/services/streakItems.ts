@@ -14,12 +14,12 @@ export function listStreakItems(
   const { period, currentStreak } = streaks;
   const isActive = currentStreak > 0 && goalProgress?.status !== 'exceeded';
   const explanationValues = {
-    periods: i18n.t(`metricDetail.streak.unit.${period}_other`),
+    periods: i18n.t(`charts.groupUnit.${period}_other`),
     condition: i18n.t(`metricDetail.streak.${goalProgress ? 'goalCondition' : 'entryCondition'}`),
   };
   const formatLength = (count: number) => ({
     figure: formatNumber(count),
-    unit: i18n.t(`metricDetail.streak.unit.${period}`, { count }),
+    unit: i18n.t(`charts.groupUnit.${period}`, { count }),
   });
 
   return STREAK_NAMES.map(name => {

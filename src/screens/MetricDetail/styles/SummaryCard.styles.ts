@@ -5,5 +5,5 @@ export const useStyles = createStyles(({ spacing }) => ({
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-  unit: { flexShrink: 1 },
+  valuePart: { flexShrink: 1 },
 }));
