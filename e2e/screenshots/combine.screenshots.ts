@@ -39,7 +39,9 @@ test.describe('combine with demo data', () => {
   });
 
   test('paramValue', async ({ page }) => {
-    await toggleMetrics(page, 'Water', 'Mood', 'Sleep');
+    await toggleMetrics(page, 'Water', 'Mood');
+    await captureScreen(page, 'combine-noneSelected');
+    await toggleMetrics(page, 'Sleep');
     await captureScreen(page, 'combine-oneSelected');
     await toggleMetrics(page, 'Mood');
     await selectOptions(page, 'A against B', '90 days');
