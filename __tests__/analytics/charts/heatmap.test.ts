@@ -28,6 +28,11 @@ describe('heatmap data', () => {
     expect(listShades([0.3, 0.1 + 0.2])).toEqual([5, 5]);
   });
 
+  it('lists only the shades in use for the legend', () => {
+    const valuesByDate = assignRecentDates([8, 3, 8]);
+    expect(buildChartData('heatmap', { type: 'heatmap' }, { valuesByDate }).shades).toEqual([3, 5]);
+  });
+
   it('outlines a day with only false values', () => {
     expect(listShades([1, 0], { kind: 'boolean' })).toEqual([5, OUTLINE_SHADE]);
   });

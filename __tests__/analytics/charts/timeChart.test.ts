@@ -4,7 +4,8 @@ describe('line and bar data', () => {
   const valuesByDate = { '2026-06-27': 5, '2026-06-30': 7 };
 
   it('plots an empty day as 0 when aggregate is sum', () => {
-    const { plot } = buildChartData('time', { type: 'bar', range: '7d' }, { valuesByDate });
+    const metric = { createdAt: '2026-06-01T10:00:00.000Z' };
+    const { plot } = buildChartData('time', { type: 'bar', range: '7d' }, { metric, valuesByDate });
     expect(listValues(plot.layers[0].points)).toEqual([0, 0, 0, 5, 0, 0, 7]);
   });
 
@@ -37,7 +38,7 @@ describe('line and bar data', () => {
 
   describe('goal line', () => {
     const metric = { goalValue: 20, goalPeriod: 'week', value2Kind: 'number' } as const;
-    const history = { metric, entries: [{ value1: 5, value2: 6 }] };
+    const history = { metric, valuesByDate, entries: [{ value1: 5, value2: 6 }] };
 
     it('is drawn when grouping equals the goal period', () => {
       expect(buildChartData('time', { grouping: 'week' }, history).plot.goalValue).toBe(20);

@@ -25,6 +25,18 @@ describe('computeArithmeticSeries', () => {
     });
   });
 
+  it('starts at the earliest tracking start', () => {
+    const histories = [
+      buildHistory({ valuesByDate: { '2026-06-30': 1 } }),
+      buildHistory({ valuesByDate: { '2026-06-29': 5 } }),
+    ];
+
+    expect(computeValuesByDate(histories, { operation: 'sum', range: '30d' })).toEqual({
+      '2026-06-29': 5,
+      '2026-06-30': 1,
+    });
+  });
+
   it('subtracts all other metrics from the first', () => {
     const histories = [10, 4, 9].map(value1 => buildHistory({ entries: [{ value1 }] }));
 

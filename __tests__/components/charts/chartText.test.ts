@@ -1,5 +1,8 @@
 import { formatChartTitle } from '../../../src/components/charts/text/chartTitle';
-import { buildCycleChartText } from '../../../src/components/charts/text/cycleChartText';
+import {
+  buildCycleChartText,
+  formatUnevenWeekdays,
+} from '../../../src/components/charts/text/cycleChartText';
 import { buildHeatmapText } from '../../../src/components/charts/text/heatmapText';
 import { buildHistogramText } from '../../../src/components/charts/text/histogramText';
 import { buildPieText } from '../../../src/components/charts/text/pieText';
@@ -8,7 +11,12 @@ import { buildTimeChartText } from '../../../src/components/charts/text/timeChar
 import { joinValueParts } from '../../../src/i18n/valueFormatter';
 import type { ChartOptions } from '../../../src/models/chartConfig';
 import type { Metric } from '../../../src/models/metric';
-import { assignRecentDates, buildChart, type HistoryOptions } from '../../../test/chartData';
+import {
+  assignRecentDates,
+  buildChart,
+  narrowChartData,
+  type HistoryOptions,
+} from '../../../test/chartData';
 
 function buildText(options: Partial<ChartOptions>, history: HistoryOptions) {
   const { context, data } = buildChart(options, history);
@@ -51,8 +59,10 @@ describe('chart headline', () => {
   it.each<[string, Partial<ChartOptions>, Partial<Metric>, number[]]>([
     ['200 ml a day on average', {}, WATER, [100, 300]],
     ['400 ml in total', { accumulate: true }, WATER, [100, 300]],
-    ['+200 ml a day on average', { difference: true, range: 'all' }, WATER, [100, 300]],
-    ['78.4 kg latest, down 2.1', { type: 'line', aggregate: 'avg' }, WEIGHT, [80.5, 78.4]],
+    ['+200 ml a day on average', { difference: true }, WATER, [100, 300]],
+    ['78.4 kg · down 2.1 since 29 Jun', { type: 'line', aggregate: 'avg' }, WEIGHT, [80.5, 78.4]],
+    ['172.6 kg on average', { aggregate: 'avg' }, WEIGHT, [172.6]],
+    ['3 times in total', {}, { kind: 'boolean' }, [1, 1, 0, 1]],
     ['3.5 / 5 on average', { type: 'line', aggregate: 'avg' }, { kind: 'rating' }, [3, 4]],
     ['75% Yes on average', { grouping: 'none' }, { kind: 'boolean' }, [1, 1, 0, 1]],
     ['Monday highest total', { type: 'days' }, WATER, [300, 100]],
@@ -76,11 +86,31 @@ describe('chart headline', () => {
     expect(joinValueParts(headline)).toBe('700 ml in an average full week');
   });
 
+  it('states the total while no month has been tracked in full', () => {
+    const valuesByDate = { '2026-05-30': 700, '2026-06-02': 100 };
+    const history = { metric: WATER, valuesByDate, now: '2026-06-03T10:00:00.000Z' };
+    const { headline } = buildText({ grouping: 'month', range: '1y' }, history);
+    expect(joinValueParts(headline)).toBe('800 ml in total');
+  });
+
   it('does not state a change per day when the points are days apart', () => {
     const valuesByDate = { '2026-06-10': 80, '2026-06-30': 78 };
     const options = { aggregate: 'avg', difference: true } as const;
     const { headline } = buildText(options, { metric: WEIGHT, valuesByDate });
     expect(joinValueParts(headline)).toBe('-2 kg on average');
+  });
+});
+
+describe('formatUnevenWeekdays', () => {
+  it.each<[Partial<ChartOptions>, string | undefined]>([
+    [{ range: '30d' }, 'Mon–Tue came up 5 times, the other days 4'],
+    [{ range: '7d' }, undefined],
+    [{ range: '1y' }, undefined],
+    [{ range: '30d', aggregate: 'avg' }, undefined],
+  ])('of a days chart with %j returns %s', (options, expectedNote) => {
+    const valuesByDate = { '2025-01-01': 1, '2026-06-30': 1 };
+    const { context, data } = buildChart({ type: 'days', ...options }, { valuesByDate });
+    expect(formatUnevenWeekdays(context, narrowChartData(data, 'cycle'))).toBe(expectedNote);
   });
 });
 

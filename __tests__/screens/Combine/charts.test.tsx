@@ -20,6 +20,25 @@ describe('overlay', () => {
     expect(screen.getByLabelText('Cycling, 10 km')).toBeOnTheScreen();
   });
 
+  it('keeps the cents of an average', async () => {
+    await renderCombineScreen(
+      toRecordSet([
+        buildDailyMetric({ name: 'Groceries', unit: '€', order: 0 }, [200, 164.3]),
+        buildDailyMetric({ name: 'Travel', unit: '€', order: 1 }, [3]),
+      ]),
+    );
+
+    expect(screen.getByLabelText('Groceries, 121.43 €')).toBeOnTheScreen();
+  });
+
+  it('states totals while no week has been tracked in full', async () => {
+    const { selectOption } = await renderDistances([8], [20]);
+
+    await selectOption('Week');
+
+    expect(screen.getByLabelText('Running, 8 km in total')).toBeOnTheScreen();
+  });
+
   it('names the axis of each of two units', async () => {
     await renderCombineScreen(
       toRecordSet([

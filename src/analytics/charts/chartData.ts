@@ -1,7 +1,7 @@
 import type { ChartOptions } from '../../models/chartConfig';
 import { getMeasurement } from '../../models/measurement';
 import type { MetricHistory } from '../history';
-import { computeSeries, hasTimeAxis, type Series } from '../series';
+import { hasTimeAxis, type Series } from '../series';
 import { isNearlyEqual } from '../tolerance';
 import { computeCycleChart, type CycleChartData } from './cycleChart';
 import { computeHeatmap, type HeatmapData } from './heatmap';
@@ -11,6 +11,7 @@ import { MAX_MAGNITUDE } from './plotModel';
 import { getQuantity } from './quantity';
 import { computeScatter, type ScatterData } from './scatter';
 import { computeTimeChart, type TimeChartData } from './timeChart';
+import { computeTrackedSeries } from './trackedSeries';
 
 export type EmptyReason =
   | 'noEntries'
@@ -37,7 +38,7 @@ function findEmptyReason(
   if (points.length === 0) {
     const hasSinglePoint =
       options.difference &&
-      computeSeries(history, { ...options, difference: false }).points.length > 0;
+      computeTrackedSeries(history, { ...options, difference: false }).points.length > 0;
     return hasSinglePoint ? 'noDifference' : 'noEntries';
   }
   if (!points.every(point => point.value >= -MAX_MAGNITUDE && point.value <= MAX_MAGNITUDE)) {
@@ -58,7 +59,7 @@ function findEmptyReason(
 
 /** options must be the result of resolveChartOptions. */
 export function computeChartData(history: MetricHistory, options: ChartOptions): ChartData {
-  const series = computeSeries(history, options);
+  const series = computeTrackedSeries(history, options);
   const reason = findEmptyReason(history, options, series);
   if (reason) {
     return { type: 'empty', reason };

@@ -24,6 +24,8 @@ export interface HeatmapData {
   quantity: Quantity;
   /** The days with entries, oldest first. */
   cells: Map<DayIndex, HeatmapCell>;
+  /** The shades in use, lightest first. Fewer than SHADE_COUNT distinct values leave some unused. */
+  shades: number[];
   /** The extent of the shaded values. Undefined when every cell is an outline. */
   shadedExtent?: Extent;
 }
@@ -56,5 +58,6 @@ export function computeHeatmap(series: Series, quantity: Quantity, kind: MetricK
     cells.set(point.key, { point, shade: shadesByValue.get(point.value) ?? OUTLINE_SHADE });
   });
   const shadedExtent = shadedValues.length > 0 ? computeExtent(shadedValues) : undefined;
-  return { type: 'heatmap', range: series.range, quantity, cells, shadedExtent };
+  const shades = uniq(Array.from(shadesByValue.values()));
+  return { type: 'heatmap', range: series.range, quantity, cells, shades, shadedExtent };
 }

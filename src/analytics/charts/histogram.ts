@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { BIN_COUNT, type Grouping } from '../../models/chartConfig';
 import { MAX_RATING, MIN_RATING } from '../../models/limits';
-import { listTrackedPoints, type Series } from '../series';
+import type { Series } from '../series';
 import { computeEqualWidthBins, computeValueBins, type Bin } from './bins';
 import type { PlotPoint, SeriesPlotModel, XAxis } from './plotModel';
 import { ENTRY_COUNT, type Quantity, type QuantityType } from './quantity';
@@ -42,13 +42,12 @@ function buildPlot(bins: Bin[], quantity: Quantity): SeriesPlotModel<HistogramPo
   return { xAxis, scales: [ENTRY_COUNT], layers: [{ points, mark: 'bar', scaleIndex: 0 }] };
 }
 
-/** Periods before tracking started are not counted as zeros. */
 export function computeHistogram(
   series: Series,
   quantity: Quantity,
   binCount = BIN_COUNT.default,
 ): HistogramData {
-  const values = listTrackedPoints(series).map(point => point.value);
+  const values = series.points.map(point => point.value);
   const discreteValues = findDiscreteValues(series.grouping, quantity);
   const bins = discreteValues
     ? computeValueBins(values, discreteValues)

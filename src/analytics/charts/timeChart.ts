@@ -1,15 +1,8 @@
 import type { ChartOptions } from '../../models/chartConfig';
 import { getMeasurement } from '../../models/measurement';
-import {
-  getGoal,
-  PERIODS,
-  type Aggregate,
-  type Goal,
-  type Metric,
-  type Period,
-} from '../../models/metric';
+import { getGoal, PERIODS, type Goal, type Metric, type Period } from '../../models/metric';
 import type { MetricHistory } from '../history';
-import { computeSeriesAverage, type Series } from '../series';
+import type { Series } from '../series';
 import type { SeriesPoint } from '../seriesGrouping';
 import type { PlotLayer, SeriesPlotModel } from './plotModel';
 import { getQuantity } from './quantity';
@@ -38,17 +31,6 @@ function computeMovingAverage(points: SeriesPoint[]): SeriesPoint[] {
     const value = sum / (lastIndex - firstIndex + 1);
     return { key, start, end, value, entryCount, isPartial: false };
   });
-}
-
-/** Omits partial periods from an average of sums, provided that a whole period has entries. */
-export function computeHeadlineAverage(series: Series, aggregate: Aggregate) {
-  const wholePoints = series.points.filter(point => !point.isPartial);
-  const omitsPartialPeriods =
-    aggregate === 'sum' &&
-    wholePoints.length < series.points.length &&
-    wholePoints.some(point => point.entryCount > 0);
-  const points = omitsPartialPeriods ? wholePoints : series.points;
-  return { average: computeSeriesAverage({ ...series, points }) ?? 0, omitsPartialPeriods };
 }
 
 /** Returns the goal only when the plotted values are the ones that it is measured on. */

@@ -1,4 +1,5 @@
 import { getMeasurement } from '../../models/measurement';
+import { getTrackedRange } from '../charts/trackedSeries';
 import { findTrackingStartDay, type MetricHistory } from '../history';
 import type { Series } from '../series';
 import { groupSamples, type SeriesPoint } from '../seriesGrouping';
@@ -24,25 +25,27 @@ function addPoints(points: SeriesPoint[], operands: SeriesPoint[], sign: number)
 }
 
 /**
- * Adds the other metrics to the first, or subtracts them from it. Omits each period in which an
- * averaged metric has no entry.
+ * Adds the other metrics to the first, or subtracts them from it, from the earliest tracking start.
+ * Omits each period in which an averaged metric has no entry.
  */
 export function computeArithmeticSeries(
   histories: MetricHistory[],
   { operation, grouping, range: dateRange }: CombinedChartOptions,
 ): Series {
   const range = resolveCombinedRange(histories, dateRange);
+  const trackingStartDay = Math.min(...histories.map(findTrackingStartDay));
+  const trackedRange = getTrackedRange(range, trackingStartDay);
   const sign = operation === 'difference' ? -1 : 1;
   const points = histories
     .map(history => {
       const { aggregate } = getMeasurement(history.metric);
-      return groupSamples(history, grouping, { range, aggregate });
+      return groupSamples(history, grouping, { range: trackedRange, aggregate });
     })
     .reduce((results, operands) => addPoints(results, operands, sign));
   return {
     grouping,
     range,
-    trackingStartDay: Math.min(...histories.map(findTrackingStartDay)),
+    trackingStartDay,
     points: points.some(point => point.entryCount > 0) ? points : [],
   };
 }

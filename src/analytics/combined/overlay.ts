@@ -3,9 +3,9 @@ import { getMeasurement } from '../../models/measurement';
 import { MAX_LABELLED_AXIS_COUNT } from '../charts/layout/yAxes';
 import type { SeriesPlotModel } from '../charts/plotModel';
 import { getQuantity } from '../charts/quantity';
+import { computeTrackedSeries } from '../charts/trackedSeries';
 import type { MetricHistory } from '../history';
 import { toCustomRange } from '../ranges';
-import { computeSeries, listTrackedPoints } from '../series';
 import type { SeriesPoint } from '../seriesGrouping';
 import { getUnitKey } from './availability';
 import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
@@ -31,9 +31,13 @@ export function computeOverlay(
     scales: scaleMetrics.map(metric => getQuantity(getMeasurement(metric), { grouping })),
     layers: histories.map((history, index) => {
       const { aggregate } = getMeasurement(history.metric);
-      const series = computeSeries(history, { range: toCustomRange(range), grouping, aggregate });
+      const { points } = computeTrackedSeries(history, {
+        range: toCustomRange(range),
+        grouping,
+        aggregate,
+      });
       const scaleIndex = sharesScales ? unitKeys.indexOf(getUnitKey(history.metric)) : index;
-      return { points: listTrackedPoints(series), mark, scaleIndex };
+      return { points, mark, scaleIndex };
     }),
   };
 }

@@ -7,7 +7,6 @@ import { Figure } from '../Figure';
 import { IconButton } from '../IconButton';
 import { Typography } from '../Typography';
 import { useStyles } from './styles/ChartCard.styles';
-import type { Readout } from './text/chartContext';
 
 /** The props that do not depend on the chart's data. */
 export interface CardAppearance {
@@ -23,7 +22,8 @@ export interface CardAppearance {
 
 interface ChartCardProps extends CardAppearance {
   headline?: ValueParts;
-  readout?: Readout;
+  /** Replaces title and headline while a point is selected. */
+  readout?: { title: string; headline?: ValueParts };
   onClearReadout?(): void;
   children?: ReactNode;
 }
@@ -77,7 +77,9 @@ export function ChartCard({
             >
               {readout.title}
             </Typography>
-            <Figure {...readout.headline} numberOfLines={1} adjustsFontSizeToFit />
+            {readout.headline && (
+              <Figure {...readout.headline} numberOfLines={1} adjustsFontSizeToFit />
+            )}
           </View>
         )}
       </View>

@@ -1,4 +1,6 @@
+import type { PieData } from '../../analytics/charts/pie';
 import { METRIC_COLOURS } from '../../models/metric';
+import { applyOpacity } from '../../theme';
 
 /** Marks a comparison series and "Other". It is visible on the light and the dark surface. */
 export const NEUTRAL_COLOR = '#8b98ae';
@@ -23,8 +25,27 @@ const HUE_GROUPS: string[][] = [
 const HUE_STRIDE = 2;
 
 /** The first slice has the metric's colour, and each other slice has a different hue. */
-export function getSliceColor(metricColor: string, index: number): string {
+function getHueColor(metricColor: string, index: number): string {
   const metricGroupIndex = HUE_GROUPS.findIndex(group => group.includes(metricColor));
   const groupIndex = (metricGroupIndex + index * HUE_STRIDE) % HUE_GROUPS.length;
   return index === 0 ? metricColor : HUE_GROUPS[groupIndex][0];
+}
+
+/** Fades from the metric's colour at index 0 to the lightest shade at the last of sliceCount. */
+function getShadeColor(metricColor: string, index: number, sliceCount: number): string {
+  const opacityStep = (1 - SHADE_OPACITIES[0]) / Math.max(sliceCount - 1, 1);
+  return applyOpacity(metricColor, 1 - index * opacityStep);
+}
+
+/** A few value bins get shades, which show their order. Groups, and many bins, get distinct hues. */
+export function listSliceColors({ slices, binQuantity }: PieData, metricColor: string): string[] {
+  return slices.map((slice, index) => {
+    const isFalse = binQuantity.type === 'boolean' && slice.type === 'bin' && slice.bin.min === 0;
+    if (slice.type === 'other' || isFalse) {
+      return NEUTRAL_COLOR;
+    }
+    return slice.type === 'bin' && slices.length <= SHADE_OPACITIES.length
+      ? getShadeColor(metricColor, index, slices.length)
+      : getHueColor(metricColor, index);
+  });
 }

@@ -38,7 +38,7 @@ export const chartSettings = {
     min: 'Minimum',
     max: 'Maximum',
     anyValue: 'Any',
-    minutes: 'min',
+    minutes: 'minutes',
     answer: 'Answer',
     note: 'Note contains',
     anyNote: 'Any note',
@@ -70,7 +70,7 @@ export const chartSettings = {
     },
   },
   comparison: { otherMeasurement: 'the other value', precedingRange: 'the range before' },
-  visible: { title: 'Visible', hint: 'Turn off to hide it and keep it' },
+  visible: { title: 'Visible', hint: 'Turn off to hide it without deleting it' },
   delete: {
     label: 'Delete chart',
     title: 'Delete this chart?',

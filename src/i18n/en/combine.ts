@@ -11,7 +11,7 @@ export const combine = {
   },
   oneSelected: {
     title: 'Choose one more metric',
-    message: 'Tap “Add metric” to see it beside {{name}}.',
+    message: 'Tap “Add metric” to compare {{name}} with another.',
   },
   addMetric: 'Add metric',
   removeMetric: 'Remove {{name}}',
@@ -41,10 +41,8 @@ export const combine = {
   },
   overlayTitle: '{{names}} and {{lastName}}',
   overlay: {
-    average: '{{name}}, {{seriesName}}',
+    title: '{{period}} average',
     axis: { left: '{{name}} · left axis', right: '{{name}} · right axis' },
-    partialDots: 'A hollow dot covers only part of its week or month.',
-    partialBars: 'A faded bar covers only part of its week or month.',
     ownScales: 'Each metric has its own scale. Touch for values.',
     layerSummary: '{{name}}: {{summary}}',
   },
@@ -53,7 +51,6 @@ export const combine = {
     count_one: 'day with both',
     count_other: 'days with both',
     noTrend: 'A trend needs {{count}} days with values that differ',
-    readout: 'with {{value}} {{name}}',
     summary: 'Scatter chart of {{dayCount}}. {{x}}: {{xRange}}. {{y}}: {{yRange}}.',
   },
   noSharedPeriod: {
@@ -122,7 +119,7 @@ export const combine = {
     figures: {
       occurrence: '{{high}} against {{low}}, over {{dayCount}}',
       amount:
-        '{{high}} with {{predictor}} above {{threshold}}, otherwise {{low}}, over {{dayCount}}',
+        '{{high}} against {{low}} when {{predictor}} is above {{threshold}}, over {{dayCount}}',
     },
   },
 };

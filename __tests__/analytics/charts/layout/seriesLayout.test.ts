@@ -49,6 +49,26 @@ describe('computeSeriesLayout', () => {
     expect(listTexts(leftLabels)).toEqual(['0', '1', '2']);
   });
 
+  it('puts the labels of two axes on the same grid lines', () => {
+    const { frame } = computeLayout([buildLayer([3]), buildLayer([20], { scaleIndex: 1 })]);
+    const listYs = (anchor: string) =>
+      frame.yLabels.filter(label => label.anchor === anchor).map(label => label.y);
+    expect(listYs('start')).toEqual(listYs('end'));
+  });
+
+  it('has one dot on a line whose points are close together on a long axis', () => {
+    const valuesByDate = assignRecentDates([1, 2, 3]);
+    const { plot } = buildChartData('time', { type: 'line', range: '1y' }, { valuesByDate });
+    const [{ shapes }] = computeSeriesLayout(plot, viewport).layers;
+    expect(shapes).toMatchObject({ dotsPath: expect.stringMatching(/^M[^M]+$/) });
+  });
+
+  it('labels every sixth hour from hour 3', () => {
+    const { plot } = buildChartData('cycle', { type: 'hours' }, { entries: [{ value1: 1 }] });
+    const { frame } = computeSeriesLayout(plot, viewport);
+    expect(listTexts(frame.xLabels)).toEqual(['3:00', '9:00', '15:00', '21:00']);
+  });
+
   it('labels no axis of three scales', () => {
     const { frame } = computeLayout(times(3, scaleIndex => buildLayer([5], { scaleIndex })));
     expect(frame.yLabels).toEqual([]);

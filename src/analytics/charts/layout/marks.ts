@@ -47,6 +47,7 @@ export interface BarSlot {
   fillRatio: number;
   /** A decimated bar is wider, so that the omitted bars leave no gaps. */
   isDecimated: boolean;
+  isMirrored: boolean;
 }
 
 const BAR_WIDTH = { min: 1, minDecimated: 2.5, max: 44, maxForEntry: 8 };
@@ -56,14 +57,23 @@ const MAX_BAR_RADIUS = 4;
 const MIN_ROUNDED_BAR_WIDTH = 3;
 const DOT_RADIUS = 4.25;
 const MIN_DOT_SPACING = 14;
+/** A line of so few points has dots at a smaller spacing, because each point is a large part of it. */
+const SHORT_LINE = { maxPointCount: 7, minDotSpacing: 7 };
 const MIN_REGULAR_LINE_SPACING = 2.5;
 
-function buildBarPath(x: number, width: number, baseY: number, y: number): string {
+function buildBarPath(
+  x: number,
+  width: number,
+  baseY: number,
+  y: number,
+  isMirrored: boolean,
+): string {
   const height = Math.max(Math.abs(y - baseY), MIN_BAR_HEIGHT);
   const radius = width < MIN_ROUNDED_BAR_WIDTH ? 0 : Math.min(MAX_BAR_RADIUS, width / 2, height);
   const left = x - width / 2;
   const right = x + width / 2;
-  return y <= baseY
+  const isUpward = y === baseY ? !isMirrored : y < baseY;
+  return isUpward
     ? buildRectanglePath({ left, right, top: baseY - height, bottom: baseY }, radius, 0)
     : buildRectanglePath({ left, right, top: baseY, bottom: baseY + height }, 0, radius);
 }
@@ -86,7 +96,12 @@ export function computeBarLayout<Point extends PlotPoint>(
     const x = scaleX(getPointCenter(point)) + offset;
     const y = scaleY(point.value);
     const isEmpty = point.value === 0 && !point.entryCount;
-    return { point, x, y, barPath: isEmpty ? '' : buildBarPath(x, width, baseY, y) };
+    return {
+      point,
+      x,
+      y,
+      barPath: isEmpty ? '' : buildBarPath(x, width, baseY, y, slot.isMirrored),
+    };
   });
   const [partialBarsPath, barsPath] = partition(marks, mark => mark.point.isPartial).map(group =>
     group.map(mark => mark.barPath).join(''),
@@ -97,7 +112,7 @@ export function computeBarLayout<Point extends PlotPoint>(
 /** Every point has a dot when they are far enough apart; otherwise the last and the partial ones. */
 export function computeLineLayout<Point extends PlotPoint>(
   points: Point[],
-  { area, scaleX, scaleY }: LayerScales,
+  { scaleX, scaleY }: LayerScales,
   { hasDots, hasArea }: { hasDots: boolean; hasArea: boolean },
 ): LayerLayout<Point> {
   const marks = points.map(point => ({
@@ -106,9 +121,11 @@ export function computeLineLayout<Point extends PlotPoint>(
     y: scaleY(point.value),
   }));
   const lastMark = marks[marks.length - 1];
-  const spacing = (area.right - area.left) / marks.length;
+  const spacing = marks.length > 1 ? (lastMark.x - marks[0].x) / (marks.length - 1) : Infinity;
+  const minDotSpacing =
+    marks.length <= SHORT_LINE.maxPointCount ? SHORT_LINE.minDotSpacing : MIN_DOT_SPACING;
   const dots = marks.filter(
-    mark => hasDots && (spacing >= MIN_DOT_SPACING || mark === lastMark || mark.point.isPartial),
+    mark => hasDots && (spacing >= minDotSpacing || mark === lastMark || mark.point.isPartial),
   );
   const [partialDots, wholeDots] = partition(dots, mark => mark.point.isPartial);
   // scaleY clamps, so the area ends at the edge of an axis that does not include 0.

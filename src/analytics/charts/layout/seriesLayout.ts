@@ -46,6 +46,7 @@ export function computeSeriesLayout<Point extends PlotPoint>(
       index: siblings.indexOf(layer),
       count: siblings.length,
       isDecimated: layer.points !== model.layers[index].points,
+      isMirrored: Boolean(layer.isMirrored),
       fillRatio: xAxis.type === 'value' ? BAR_FILL_RATIOS.adjacent : BAR_FILL_RATIOS.separate,
     });
   });

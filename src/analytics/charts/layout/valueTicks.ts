@@ -96,8 +96,12 @@ export function listInnerTicks({ min, max }: Extent, step: number): number[] {
   return listMultiples(step, firstIndex, Math.floor(max / step + STEP_TOLERANCE));
 }
 
-/** Returns the narrowest axis of two to four round ticks that contains dataExtent. */
-export function computeValueTicks(dataExtent: Extent, quantity: Quantity): ValueTicks {
+/** Returns the narrowest axis of two to maxTickCount round ticks that contains dataExtent. */
+export function computeValueTicks(
+  dataExtent: Extent,
+  quantity: Quantity,
+  maxTickCount = MAX_TICK_COUNT,
+): ValueTicks {
   if (quantity.type === 'boolean') {
     return { min: 0, max: 1, values: [0, 1] };
   }
@@ -115,7 +119,7 @@ export function computeValueTicks(dataExtent: Extent, quantity: Quantity): Value
       const lastIndex = Math.max(firstIndex + 1, Math.ceil(extent.max / step - STEP_TOLERANCE));
       return { step, firstIndex, lastIndex, tickCount: lastIndex - firstIndex + 1 };
     })
-    .filter(({ tickCount }) => tickCount <= MAX_TICK_COUNT);
+    .filter(({ tickCount }) => tickCount <= maxTickCount);
   const [best] = sortBy(candidates, [
     ({ tickCount }) => tickCount < PREFERRED_MIN_TICK_COUNT,
     ({ tickCount, step }) => removeFloatError((tickCount - 1) * step),

@@ -10,6 +10,8 @@ import { findFittingTicks, fitTicks, LABEL_GAPS, MAX_X_TICK_COUNT, type XTick } 
 const VALUE_STEP_MULTIPLIERS = [1, 2, 5];
 const CATEGORY_STRIDES = [1, 2, 3];
 const HOUR_STRIDES = [6, 12];
+/** A label at hour 0 would extend past the plot's left edge. */
+const FIRST_LABELLED_HOUR = 3;
 
 export function getXDomain(axis: XAxis): Extent {
   switch (axis.type) {
@@ -56,10 +58,14 @@ function computeValueAxisTicks(axis: ValueAxis, scaleX: Scale, viewport: Viewpor
 export function computeXTicks(axis: XAxis, scaleX: Scale, viewport: Viewport): XTick[] {
   const { formatter, fontSize } = viewport;
 
-  function computeCategoryTicks(labels: string[], strides = CATEGORY_STRIDES): XTick[] {
+  function computeCategoryTicks(
+    labels: string[],
+    strides = CATEGORY_STRIDES,
+    firstIndex = 0,
+  ): XTick[] {
     const ticks = labels.map((text, index) => ({ x: scaleX(index + 0.5), text }));
     return findFittingTicks(strides, stride => {
-      const strideTicks = ticks.filter((_, index) => index % stride === 0);
+      const strideTicks = ticks.filter((_, index) => index % stride === firstIndex);
       return fitTicks(strideTicks, viewport, LABEL_GAPS.dense);
     });
   }
@@ -76,7 +82,11 @@ export function computeXTicks(axis: XAxis, scaleX: Scale, viewport: Viewport): X
     case 'discreteValue':
       return computeCategoryTicks(formatter.formatValueLabels(axis.values, axis.quantity));
     case 'hourOfDay':
-      return computeCategoryTicks(times(HOURS_PER_DAY, formatter.formatHour), HOUR_STRIDES);
+      return computeCategoryTicks(
+        times(HOURS_PER_DAY, formatter.formatHour),
+        HOUR_STRIDES,
+        FIRST_LABELLED_HOUR,
+      );
     case 'weekday':
       return computeCategoryTicks(
         listWeekdays(axis.weekStart).map(weekday => formatter.formatWeekday(weekday, 'short')),

@@ -5,11 +5,18 @@ import { computeValueTicks } from './valueTicks';
 import type { AxisFormatter } from './viewport';
 
 export const MAX_LABELLED_AXIS_COUNT = 2;
+/** Two axes share their grid lines, and a rating's axis has this many ticks. */
+const SHARED_TICK_COUNT = 3;
 /** Marks a mirrored value, which a minus sign would misstate. */
 const MIRRORED_LABEL_PREFIX = '↓';
 
-export function buildYAxis(extent: Extent, quantity: Quantity, formatter: AxisFormatter): YAxis {
-  const ticks = computeValueTicks(extent, quantity);
+export function buildYAxis(
+  extent: Extent,
+  quantity: Quantity,
+  formatter: AxisFormatter,
+  maxTickCount?: number,
+): YAxis {
+  const ticks = computeValueTicks(extent, quantity, maxTickCount);
   const labels = formatter.formatValueLabels(ticks.values, quantity);
   return { ...ticks, labels, side: 'right', span: [1, 0] };
 }
@@ -53,8 +60,9 @@ export function assignYAxes(model: SeriesPlotModel, formatter: AxisFormatter): Y
       axisIndexes: layers.map((_, index) => index),
     };
   }
+  const maxTickCount = scales.length === MAX_LABELLED_AXIS_COUNT ? SHARED_TICK_COUNT : undefined;
   const axes = scales.map((quantity, index): YAxis => {
-    const axis = buildYAxis(computeScaleExtent(model, index), quantity, formatter);
+    const axis = buildYAxis(computeScaleExtent(model, index), quantity, formatter, maxTickCount);
     if (scales.length > MAX_LABELLED_AXIS_COUNT) {
       return { ...axis, labels: [] };
     }

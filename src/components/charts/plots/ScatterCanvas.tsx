@@ -5,7 +5,7 @@ import type { Viewport } from '../../../analytics/charts/layout/viewport';
 import { useTheme } from '../../../hooks/useTheme';
 import { Axes } from './Axes';
 
-const DOT_OPACITY = 0.55;
+const DOT_OPACITY = 0.68;
 
 interface ScatterCanvasProps {
   layout: ScatterLayout<unknown>;

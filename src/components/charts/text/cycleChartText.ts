@@ -1,14 +1,21 @@
+import inRange from 'lodash/inRange';
+import uniq from 'lodash/uniq';
 import { isFrequencyType } from '../../../analytics/charts/availability';
 import type { CycleChartData } from '../../../analytics/charts/cycleChart';
+import { getTrackedRange } from '../../../analytics/charts/trackedSeries';
 import { countDays } from '../../../analytics/day';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { i18n } from '../../../i18n/i18n';
 import { formatValue2Name } from '../../../i18n/valueFormatter';
+import { DAYS_PER_WEEK } from '../../../utils/time';
 import type { ChartContext, ChartText, Readout } from './chartContext';
 import { formatMeasure } from './chartTitle';
 import { formatPointLabel, formatPointValue } from './pointText';
 import { appendCaption, formatQuantity } from './quantityText';
 import { findPeak, formatSummary } from './summaryText';
+
+/** From this many weeks, one more day raises a weekday's total by at most 5%. */
+const EVEN_WEEK_COUNT = 20;
 
 /** Returns the names of the plotted value and the other value. */
 function listValueNames({ metric, options }: ChartContext): string[] {
@@ -38,6 +45,28 @@ export function listMirroredLabels(
     default:
       return [];
   }
+}
+
+/** Names the weekdays whose totals are higher because the tracked range holds one more of each. */
+export function formatUnevenWeekdays(
+  { options, formatter }: ChartContext,
+  { series }: CycleChartData,
+): string | undefined {
+  const range = getTrackedRange(series.range, series.trackingStartDay);
+  const weekCount = Math.floor(countDays(range) / DAYS_PER_WEEK);
+  const extraDayCount = countDays(range) % DAYS_PER_WEEK;
+  const plotsWeekdayTotals = options.grouping === 'weekday' && options.aggregate === 'sum';
+  if (!plotsWeekdayTotals || extraDayCount === 0 || !inRange(weekCount, 1, EVEN_WEEK_COUNT)) {
+    return undefined;
+  }
+  const days = uniq([range.firstDay, range.firstDay + extraDayCount - 1])
+    .map(day => formatter.formatDay(day, 'shortWeekday'))
+    .join('–');
+  return i18n.t('charts.legend.unevenWeekdays', {
+    days,
+    count: weekCount + 1,
+    otherCount: weekCount,
+  });
 }
 
 function formatMirroredValue(

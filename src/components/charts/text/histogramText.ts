@@ -9,6 +9,9 @@ import { findPeak, formatSummary } from './summaryText';
 
 /** Returns text such as "Number of days by daily total". */
 export function formatHistogramLabel(context: ChartContext): string {
+  if (context.options.grouping === 'none' && !context.options.difference) {
+    return i18n.t('charts.legend.entryHistogram');
+  }
   return i18n.t('charts.legend.histogram', {
     unit: i18n.t(`charts.groupUnit.${context.options.grouping}_other`),
     series: formatSeriesName(context),

@@ -1,10 +1,11 @@
 import round from 'lodash/round';
+import type { HeadlineValue } from '../../../analytics/charts/headlineValue';
 import type { Extent } from '../../../analytics/charts/plotModel';
 import type { Quantity } from '../../../analytics/charts/quantity';
 import { isNearlyEqual } from '../../../analytics/tolerance';
 import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
-import { joinValueParts, type ValueParts } from '../../../i18n/valueFormatter';
+import { joinValueParts, roundAverage, type ValueParts } from '../../../i18n/valueFormatter';
 import { createAxisFormatter } from './axisFormatter';
 import { formatNumberLabels } from './numberLabels';
 
@@ -44,6 +45,27 @@ export function formatQuantityParts(
 
 export function formatQuantity(formatter: Formatter, value: number, quantity: Quantity): string {
   return joinValueParts(formatQuantityParts(formatter, value, quantity));
+}
+
+export function formatAverageParts(
+  formatter: Formatter,
+  average: number,
+  quantity: Quantity,
+): ValueParts {
+  // An average of true and false values is a share.
+  const isShare = quantity.type === 'boolean' || quantity.type === 'yesShare';
+  return isShare
+    ? formatQuantityParts(formatter, average, { type: 'yesShare' })
+    : formatQuantityParts(formatter, roundAverage(average, quantity.unit), quantity);
+}
+
+export function formatHeadlineParts(
+  formatter: Formatter,
+  { type, value }: HeadlineValue,
+  quantity: Quantity,
+): ValueParts {
+  const formatParts = type === 'total' ? formatQuantityParts : formatAverageParts;
+  return formatParts(formatter, value, quantity);
 }
 
 /** Like formatQuantityParts, but a number keeps all of its fraction digits. */

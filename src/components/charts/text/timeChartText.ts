@@ -1,16 +1,23 @@
-import type { Quantity } from '../../../analytics/charts/quantity';
-import { computeHeadlineAverage, type TimeChartData } from '../../../analytics/charts/timeChart';
-import { listTrackedPoints } from '../../../analytics/series';
+import { computeHeadlineValue, type HeadlineValue } from '../../../analytics/charts/headlineValue';
+import type { TimeChartData } from '../../../analytics/charts/timeChart';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { isNearlyEqual } from '../../../analytics/tolerance';
 import { i18n } from '../../../i18n/i18n';
-import { roundAverage, type ValueParts } from '../../../i18n/valueFormatter';
+import type { ValueParts } from '../../../i18n/valueFormatter';
 import { getMeasurement } from '../../../models/measurement';
 import type { Period } from '../../../models/metric';
 import type { ChartContext, ChartText, Readout } from './chartContext';
 import { addSign, formatPointLabel, formatPointValue } from './pointText';
-import { appendCaption, formatQuantityParts } from './quantityText';
+import {
+  appendCaption,
+  formatAverageParts,
+  formatHeadlineParts,
+  formatQuantityParts,
+} from './quantityText';
 import { formatSummary } from './summaryText';
+
+/** An older date is ambiguous without its year. */
+const MAX_DATE_AGE_DAYS = 300;
 
 /** A line of a level, such as weight, leads with its latest value instead of its average. */
 function isLevelChart({ metric, options }: ChartContext): boolean {
@@ -19,39 +26,49 @@ function isLevelChart({ metric, options }: ChartContext): boolean {
   return options.type === 'line' && kind === 'number' && aggregate === 'avg' && plotsLevels;
 }
 
-function formatChangeCaption({ formatter }: ChartContext, { series, plot }: TimeChartData): string {
+function formatChangeCaption(
+  { formatter, calendar }: ChartContext,
+  { series, period, plot }: TimeChartData,
+): string {
   const { points } = series;
   const change = points[points.length - 1].value - points[0].value;
   if (isNearlyEqual(change, 0)) {
     return i18n.t('charts.headline.latest');
   }
   const amount = formatQuantityParts(formatter, Math.abs(change), plot.scales[0]).figure;
-  return i18n.t(change > 0 ? 'charts.headline.up' : 'charts.headline.down', { amount });
+  const firstDay = points[0].key;
+  const namesMonth = period === 'month' || calendar.today - firstDay > MAX_DATE_AGE_DAYS;
+  const date = formatter.formatDay(firstDay, namesMonth ? 'monthYear' : 'dayMonth');
+  return i18n.t(change > 0 ? 'charts.headline.up' : 'charts.headline.down', { amount, date });
 }
 
-function formatAverageParts({ formatter }: ChartContext, average: number, quantity: Quantity) {
-  // An average of true and false values is a share.
-  const averageQuantity: Quantity = quantity.type === 'boolean' ? { type: 'yesShare' } : quantity;
-  return formatQuantityParts(formatter, roundAverage(average, quantity.unit), averageQuantity);
+function formatTotalCaption({ options }: ChartContext): string {
+  return i18n.t(options.difference ? 'charts.headline.overallChange' : 'charts.headline.total');
 }
 
-function formatRateCaption(period: Period, omitsPartialPeriods: boolean): string {
-  return omitsPartialPeriods
+function formatAverageCaption({ type }: HeadlineValue, summedPeriod?: Period): string {
+  if (!summedPeriod) {
+    return i18n.t('charts.headline.average');
+  }
+  return type === 'wholePeriodAverage'
     ? i18n.t('charts.headline.wholePeriodAverage', {
-        period: i18n.t(`charts.groupUnit.${period}_one`),
+        period: i18n.t(`charts.groupUnit.${summedPeriod}_one`),
       })
-    : i18n.t('charts.headline.periodAverage', { period: i18n.t(`common.perPeriod.${period}`) });
+    : i18n.t('charts.headline.periodAverage', {
+        period: i18n.t(`common.perPeriod.${summedPeriod}`),
+      });
 }
 
-function formatAverage(context: ChartContext, { series, period, plot }: TimeChartData): ValueParts {
-  const { aggregate } = context.options;
-  const { average, omitsPartialPeriods } = computeHeadlineAverage(series, aggregate);
-  const parts = formatAverageParts(context, average, plot.scales[0]);
+function formatHeadlineValue(context: ChartContext, data: TimeChartData): ValueParts {
+  const { formatter, options } = context;
+  const [quantity] = data.plot.scales;
+  const headline = computeHeadlineValue(data.series.points, options.aggregate, quantity);
+  const parts = formatHeadlineParts(formatter, headline, quantity);
   const caption =
-    period && aggregate === 'sum'
-      ? formatRateCaption(period, omitsPartialPeriods)
-      : i18n.t('charts.headline.average');
-  return appendCaption(addSign(context, average, parts), caption);
+    headline.type === 'total'
+      ? formatTotalCaption(context)
+      : formatAverageCaption(headline, options.aggregate === 'sum' ? data.period : undefined);
+  return appendCaption(addSign(context, headline.value, parts), caption);
 }
 
 function formatHeadline(context: ChartContext, data: TimeChartData): ValueParts {
@@ -59,12 +76,11 @@ function formatHeadline(context: ChartContext, data: TimeChartData): ValueParts 
   const lastValue = formatPointValue(context, points[points.length - 1], data.plot.scales[0]);
   const { accumulate, difference } = context.options;
   if (accumulate) {
-    const caption = i18n.t(difference ? 'charts.headline.overallChange' : 'charts.headline.total');
-    return appendCaption(lastValue, caption);
+    return appendCaption(lastValue, formatTotalCaption(context));
   }
   return isLevelChart(context) && !difference
     ? appendCaption(lastValue, formatChangeCaption(context, data))
-    : formatAverage(context, data);
+    : formatHeadlineValue(context, data);
 }
 
 function formatMovingAverage(
@@ -76,7 +92,7 @@ function formatMovingAverage(
   if (!averagePoint) {
     return undefined;
   }
-  const amount = formatAverageParts(context, averagePoint.value, plot.scales[0]).figure;
+  const amount = formatAverageParts(context.formatter, averagePoint.value, plot.scales[0]).figure;
   return i18n.t('charts.readout.movingAverage', { amount });
 }
 
@@ -98,7 +114,7 @@ export function buildTimeChartText(
 
   return {
     headline: formatHeadline(context, data),
-    summary: formatSummary(context, listTrackedPoints(data.series), formatReadout),
+    summary: formatSummary(context, data.series.points, formatReadout),
     formatReadout,
   };
 }

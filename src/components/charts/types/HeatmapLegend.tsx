@@ -14,7 +14,7 @@ export function HeatmapLegend({ data, context }: { data: HeatmapData; context: C
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatter, metric } = context;
-  const { shadedExtent, quantity } = data;
+  const { shades, shadedExtent, quantity } = data;
   const color = metric.colour;
   const isBoolean = isBooleanChart(context);
 
@@ -31,8 +31,14 @@ export function HeatmapLegend({ data, context }: { data: HeatmapData; context: C
       <>
         <ChartLegend items={[{ label: formatQuantityParts(formatter, min, quantity).figure }]} />
         <View style={styles.swatches}>
-          {SHADE_OPACITIES.map(opacity => (
-            <View key={opacity} style={[styles.swatch, { backgroundColor: color, opacity }]} />
+          {shades.map(shade => (
+            <View
+              key={shade}
+              style={[
+                styles.swatch,
+                { backgroundColor: color, opacity: SHADE_OPACITIES[shade - 1] },
+              ]}
+            />
           ))}
         </View>
         <ChartLegend items={[{ label: maxLabel }]} />

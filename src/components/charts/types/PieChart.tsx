@@ -8,7 +8,7 @@ import { ChartCard } from '../ChartCard';
 import { useReadout } from '../hooks/useReadout';
 import { useViewport } from '../hooks/useViewport';
 import { LegendSymbol } from '../LegendSymbol';
-import { getSliceColor, NEUTRAL_COLOR } from '../palette';
+import { listSliceColors } from '../palette';
 import { DonutPlot } from '../plots/DonutPlot';
 import { useStyles } from '../styles/PieChart.styles';
 import { buildPieText } from '../text/pieText';
@@ -23,13 +23,6 @@ const LEGEND_BASE_WIDTH = 76;
 function computeDiameter(labels: string[], { width, height, fontSize }: Viewport): number {
   const freeWidth = width - LEGEND_BASE_WIDTH - estimateMaxTextWidth(labels, fontSize);
   return Math.floor(clamp(freeWidth, MIN_DIAMETER, Math.min(height, width * MAX_WIDTH_RATIO)));
-}
-
-function listSliceColors({ slices, binQuantity }: PieData, metricColor: string): string[] {
-  return slices.map((slice, index) => {
-    const isFalse = binQuantity.type === 'boolean' && slice.type === 'bin' && slice.bin.min === 0;
-    return slice.type === 'other' || isFalse ? NEUTRAL_COLOR : getSliceColor(metricColor, index);
-  });
 }
 
 export function PieChart({ data, context, card, plotHeight }: ChartProps<PieData>) {

@@ -5,12 +5,13 @@ import { MAX_LABELLED_AXIS_COUNT } from '../../../analytics/charts/layout/yAxes'
 import type { SeriesPlotModel } from '../../../analytics/charts/plotModel';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { ChartCard, type CardAppearance } from '../../../components/charts/ChartCard';
-import { ChartLegend, type LegendItem } from '../../../components/charts/ChartLegend';
-import { useReadout } from '../../../components/charts/hooks/useReadout';
-import { LegendSymbol } from '../../../components/charts/LegendSymbol';
+import { ChartLegend } from '../../../components/charts/ChartLegend';
+import { useSelection } from '../../../components/charts/hooks/useSelection';
+import { NEUTRAL_COLOR } from '../../../components/charts/palette';
+import { listPartialLegendItems } from '../../../components/charts/partialLegend';
 import { SeriesPlot } from '../../../components/charts/SeriesPlot';
 import type { ChartContext } from '../../../components/charts/text/chartContext';
-import { Typography } from '../../../components/Typography';
+import { Figure } from '../../../components/Figure';
 import { joinValueParts } from '../../../i18n/valueFormatter';
 import type { Metric } from '../../../models/metric';
 import { buildOverlayText } from '../services/overlayText';
@@ -27,49 +28,54 @@ interface OverlayChartProps {
   metrics: Metric[];
 }
 
+/** Each metric has a figure above the plot, where a finger on the plot does not cover it. */
 export function OverlayChart({ card, context, plot, metrics }: OverlayChartProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const text = useMemo(() => buildOverlayText(context, plot, metrics), [context, plot, metrics]);
-  const { cardProps, plotProps } = useReadout(text);
+  const [selectedPoint, setSelectedPoint] = useSelection<SeriesPoint>(plot);
   const colours = assignSeriesColours(metrics);
 
-  const notes: LegendItem[] = [];
-  if (plot.layers.some(layer => layer.points.some(point => point.isPartial))) {
-    const isLine = context.options.type === 'line';
-    notes.push({
-      label: t(isLine ? 'combine.overlay.partialDots' : 'combine.overlay.partialBars'),
-    });
-  }
+  const legendItems = listPartialLegendItems(plot, NEUTRAL_COLOR);
   if (plot.scales.length > MAX_LABELLED_AXIS_COUNT) {
-    notes.push({ label: t('combine.overlay.ownScales') });
+    legendItems.push({ label: t('combine.overlay.ownScales') });
   }
 
-  function renderLegendRow({ id, name }: Metric, index: number) {
+  function renderFigure({ id, name }: Metric, index: number) {
     const axisSide = AXIS_SIDES[plot.layers[index].scaleIndex];
     const label =
       plot.scales.length === MAX_LABELLED_AXIS_COUNT
         ? t(`combine.overlay.axis.${axisSide}`, { name })
         : name;
-    const value = joinValueParts(text.formatLayerValue(index, plotProps.selectedPoint));
+    const value = text.formatLayerValue(index, selectedPoint);
     return (
-      <View key={id} accessible aria-label={`${label}, ${value}`} style={styles.legendRow}>
-        <LegendSymbol color={colours[index]} />
-        <Typography variant="control" weight="regular" color="textSecondary" style={styles.label}>
-          {label}
-        </Typography>
-        <Typography variant="control" weight="semibold" align="right" style={styles.value}>
-          {value}
-        </Typography>
+      <View
+        key={id}
+        accessible
+        aria-label={`${label}, ${joinValueParts(value)}`}
+        style={styles.figure}
+      >
+        <Figure {...value} numberOfLines={1} adjustsFontSizeToFit />
+        <ChartLegend items={[{ label, color: colours[index] }]} />
       </View>
     );
   }
 
   return (
-    <ChartCard {...card} {...cardProps}>
-      <SeriesPlot {...plotProps} model={plot} colors={colours} />
-      <View style={styles.legend}>{metrics.map(renderLegendRow)}</View>
-      <ChartLegend items={notes} />
+    <ChartCard
+      {...card}
+      readout={selectedPoint && { title: text.formatPeriod(selectedPoint) }}
+      onClearReadout={() => setSelectedPoint(undefined)}
+    >
+      <View style={styles.figures}>{metrics.map(renderFigure)}</View>
+      <SeriesPlot
+        model={plot}
+        colors={colours}
+        summary={text.summary}
+        selectedPoint={selectedPoint}
+        onSelect={setSelectedPoint}
+      />
+      <ChartLegend items={legendItems} />
     </ChartCard>
   );
 }

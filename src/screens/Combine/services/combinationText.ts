@@ -27,6 +27,19 @@ export function formatCombinationTitle(operation: CombineOperation, metrics: Met
   }
 }
 
+/** An overlay names its metrics below its figures, so its title says what the figures are. */
+export function formatCardTitle(
+  { operation, grouping, range }: Combination,
+  metrics: Metric[],
+  formatter: Formatter,
+): string {
+  const subject =
+    operation === 'overlay'
+      ? i18n.t('combine.overlay.title', { period: i18n.t(`common.periodic.${grouping}`) })
+      : formatCombinationTitle(operation, metrics);
+  return `${subject} · ${formatter.formatRange(range)}`;
+}
+
 function formatKindClause({ name, kind }: Metric): string {
   return i18n.t(`combine.unavailable.kind.${kind}`, { name });
 }
@@ -54,7 +67,7 @@ export function formatUnavailableReasons(metrics: Metric[]): string[] {
   return uniq(compact(reasons).map(formatUnavailableReason));
 }
 
-/** Returns text such as "Weekly bars · 90 days". */
+/** Returns text such as "Weekly bar chart · 90 days". */
 export function formatCombinationOptions(
   { operation, type, grouping, range }: Combination,
   formatter: Formatter,

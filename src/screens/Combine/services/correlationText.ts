@@ -47,7 +47,7 @@ export function formatVariableValue(
   }
   return metric.kind === 'rating'
     ? formatter.formatNumber(value, 1)
-    : formatter.formatAmount(roundAverage(value), metric);
+    : formatter.formatAmount(roundAverage(value, metric.unit), metric);
 }
 
 /** Returns text such as "4.2 against 3.5, over 90 days". */

@@ -40,8 +40,8 @@ export function buildDayPairText(
       title: formatter.formatRelativeDay(day, calendar.today),
       headline: appendCaption(
         formatQuantityParts(formatter, y, yQuantity),
-        i18n.t('combine.dayPairs.readout', {
-          value: formatQuantity(formatter, x, xQuantity),
+        i18n.t('charts.readout.otherMeasurement', {
+          amount: formatQuantity(formatter, x, xQuantity),
           name: axisNames.x,
         }),
       ),

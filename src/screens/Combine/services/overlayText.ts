@@ -1,16 +1,20 @@
-import meanBy from 'lodash/meanBy';
+import { computeHeadlineValue } from '../../../analytics/charts/headlineValue';
 import type { SeriesPlotModel } from '../../../analytics/charts/plotModel';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
-import type { ChartContext, ChartText } from '../../../components/charts/text/chartContext';
+import type { ChartContext } from '../../../components/charts/text/chartContext';
 import { formatPointLabel, formatPointValue } from '../../../components/charts/text/pointText';
-import { appendCaption, formatQuantityParts } from '../../../components/charts/text/quantityText';
+import { appendCaption, formatHeadlineParts } from '../../../components/charts/text/quantityText';
 import { formatSummary } from '../../../components/charts/text/summaryText';
 import { i18n } from '../../../i18n/i18n';
-import { roundAverage, type ValueParts } from '../../../i18n/valueFormatter';
+import type { ValueParts } from '../../../i18n/valueFormatter';
+import { getMeasurement } from '../../../models/measurement';
 import type { Metric } from '../../../models/metric';
 
-interface OverlayText extends ChartText<SeriesPoint> {
-  /** Returns the layer's value in the period of selectedPoint, or without one its average. */
+interface OverlayText {
+  /** Spoken by screen readers in place of the plot. */
+  summary: string;
+  formatPeriod(point: SeriesPoint): string;
+  /** Returns the layer's value in the period of selectedPoint, or without one its headline value. */
   formatLayerValue(layerIndex: number, selectedPoint?: SeriesPoint): ValueParts;
 }
 
@@ -21,15 +25,21 @@ export function buildOverlayText(
 ): OverlayText {
   const { formatter, options } = context;
   const noValue = { figure: i18n.t('common.noValue') };
-  const averages = layers.map(({ points, scaleIndex }) =>
-    points.length > 0
-      ? formatQuantityParts(formatter, roundAverage(meanBy(points, 'value')), scales[scaleIndex])
-      : noValue,
-  );
+  const headlines = layers.map(({ points, scaleIndex }, layerIndex) => {
+    if (points.length === 0) {
+      return noValue;
+    }
+    const { aggregate } = getMeasurement(metrics[layerIndex]);
+    const headline = computeHeadlineValue(points, aggregate, scales[scaleIndex]);
+    const parts = formatHeadlineParts(formatter, headline, scales[scaleIndex]);
+    return headline.type === 'total'
+      ? appendCaption(parts, i18n.t('charts.headline.total'))
+      : parts;
+  });
 
   function formatLayerValue(layerIndex: number, selectedPoint?: SeriesPoint): ValueParts {
     if (!selectedPoint) {
-      return averages[layerIndex];
+      return headlines[layerIndex];
     }
     const { points, scaleIndex } = layers[layerIndex];
     const point = points.find(({ key }) => key === selectedPoint.key);
@@ -53,21 +63,9 @@ export function buildOverlayText(
     return i18n.t('combine.overlay.layerSummary', { name, summary });
   }
 
-  const headlineIndex = layers.findIndex(layer => layer.points.length > 0);
-  const { name } = metrics[headlineIndex];
-  const seriesName = i18n.t(`charts.series.${options.grouping}`, {
-    measure: i18n.t('charts.measure.avg'),
-  });
   return {
-    headline: appendCaption(
-      averages[headlineIndex],
-      i18n.t('combine.overlay.average', { name, seriesName }),
-    ),
     summary: metrics.map(formatLayerSummary).join(' '),
-    formatReadout: point => ({
-      title: formatPeriod(point),
-      headline: appendCaption(formatLayerValue(headlineIndex, point), name),
-    }),
+    formatPeriod,
     formatLayerValue,
   };
 }

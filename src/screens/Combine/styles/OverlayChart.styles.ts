@@ -1,8 +1,6 @@
 import { createStyles } from '../../../hooks/useTheme';
 
 export const useStyles = createStyles(({ spacing }) => ({
-  legend: { gap: spacing.sm },
-  legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  label: { flex: 1 },
-  value: { maxWidth: '50%' },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginTop: -spacing.md },
+  figure: { width: '50%', paddingEnd: spacing.sm },
 }));

@@ -6,7 +6,7 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../hooks/useTheme';
 import { getMeasurement } from '../../../models/measurement';
 import { toChartOptions, type Combination } from '../services/combination';
-import { formatCombinationTitle } from '../services/combinationText';
+import { formatCardTitle } from '../services/combinationText';
 
 export function useCombinedChart(combination: Combination, histories: MetricHistory[]) {
   const formatter = useFormatter();
@@ -21,9 +21,8 @@ export function useCombinedChart(combination: Combination, histories: MetricHist
       calendar,
       formatter,
     };
-    const subject = formatCombinationTitle(combination.operation, metrics);
     return {
-      card: { title: `${subject} · ${formatter.formatRange(combination.range)}` },
+      card: { title: formatCardTitle(combination, metrics, formatter) },
       data: computeCombinedChart(histories, combination),
       context,
       metrics,
