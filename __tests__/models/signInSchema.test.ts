@@ -8,7 +8,7 @@ const VALID_INPUT = {
   serverUrl: '',
 };
 
-function validate(mode, input) {
+function validateInput(mode, input) {
   return validateSignIn(mode, { ...VALID_INPUT, ...input }, DEFAULT_SERVER_URL);
 }
 
@@ -17,7 +17,7 @@ it.each([
   ['backup.example.com', 'https://backup.example.com'],
   [' HTTPS://backup.example.com:8443/tallyline/ ', 'https://backup.example.com:8443/tallyline'],
 ])('reads the server address "%s" as %s', (serverUrl, expectedUrl) => {
-  expect(validate('signIn', { serverUrl })).toMatchObject({
+  expect(validateInput('signIn', { serverUrl })).toMatchObject({
     values: { serverUrl: expectedUrl },
     invalidFields: [],
   });
@@ -31,22 +31,22 @@ it.each([
   'https://user@backup.example.com',
   'https://backup.example.com?page=1',
 ])('rejects the server address "%s"', serverUrl => {
-  expect(validate('signIn', { serverUrl }).invalidFields).toContain('serverUrl');
+  expect(validateInput('signIn', { serverUrl }).invalidFields).toContain('serverUrl');
 });
 
 it('keeps the spaces around a password', () => {
-  expect(validate('signIn', { password: ' secret ' }).values.password).toBe(' secret ');
+  expect(validateInput('signIn', { password: ' secret ' }).values.password).toBe(' secret ');
 });
 
 it('requires 8 characters only of a new password', () => {
-  expect(validate('signIn', { password: 'short' }).invalidFields).toEqual([]);
-  expect(validate('createAccount', { password: 'short' }).invalidFields).toEqual(['password']);
+  expect(validateInput('signIn', { password: 'short' }).invalidFields).toEqual([]);
+  expect(validateInput('createAccount', { password: 'short' }).invalidFields).toEqual(['password']);
 });
 
 it('needs no password to request a reset code', () => {
-  expect(validate('requestReset', { password: '' }).invalidFields).toEqual([]);
+  expect(validateInput('requestReset', { password: '' }).invalidFields).toEqual([]);
 });
 
 it.each(['user', 'user@example', 'a user@example.com'])('rejects the email "%s"', email => {
-  expect(validate('signIn', { email }).invalidFields).toEqual(['email']);
+  expect(validateInput('signIn', { email }).invalidFields).toEqual(['email']);
 });

@@ -1,6 +1,6 @@
 import { mapInSteps, scheduleSteps } from '../../src/utils/steps';
 
-function doubleIn10Ms(value) {
+function doubleValueIn10Ms(value) {
   jest.setSystemTime(Date.now() + 10);
   return value * 2;
 }
@@ -17,14 +17,14 @@ describe('scheduleSteps', () => {
   it('passes the result to onResult', () => {
     const onResult = jest.fn();
 
-    scheduleSteps(mapInSteps([1, 2, 3], doubleIn10Ms), onResult);
+    scheduleSteps(mapInSteps([1, 2, 3], doubleValueIn10Ms), onResult);
     jest.runAllTimers();
 
     expect(onResult.mock.calls).toEqual([[[2, 4, 6]]]);
   });
 
   it('returns to the event loop when the time slice has elapsed', () => {
-    const mapItem = jest.fn(doubleIn10Ms);
+    const mapItem = jest.fn(doubleValueIn10Ms);
 
     scheduleSteps(mapInSteps([1, 2, 3, 4], mapItem), jest.fn());
     jest.advanceTimersToNextTimer();
@@ -34,7 +34,7 @@ describe('scheduleSteps', () => {
 
   it('does not call onResult after cancellation', () => {
     const onResult = jest.fn();
-    const cancelSteps = scheduleSteps(mapInSteps([1, 2, 3, 4], doubleIn10Ms), onResult);
+    const cancelSteps = scheduleSteps(mapInSteps([1, 2, 3, 4], doubleValueIn10Ms), onResult);
     jest.advanceTimersToNextTimer();
 
     cancelSteps();

@@ -11,15 +11,17 @@ afterEach(() => {
 
 /** Resolves to the body or the error code of a request that has events at the given seconds. */
 async function simulateRequest({ uploadsAt = [], downloadsAt = [], respondsAt }, options) {
-  const schedule = (seconds, callback) => setTimeout(callback, seconds * 1000);
+  const scheduleCallback = (seconds, callback) => setTimeout(callback, seconds * 1000);
   const adapter = config =>
     new Promise((resolve, reject) => {
       config.signal.addEventListener('abort', () => reject(new CanceledError()));
       uploadsAt.forEach(seconds =>
-        schedule(seconds, () => config.onUploadProgress({ progress: 0.5 })),
+        scheduleCallback(seconds, () => config.onUploadProgress({ progress: 0.5 })),
       );
-      downloadsAt.forEach(seconds => schedule(seconds, () => config.onDownloadProgress({})));
-      schedule(respondsAt, () => resolve({ status: 200, data: 'body' }));
+      downloadsAt.forEach(seconds =>
+        scheduleCallback(seconds, () => config.onDownloadProgress({})),
+      );
+      scheduleCallback(respondsAt, () => resolve({ status: 200, data: 'body' }));
     });
   const result = sendRequest(axios.create({ adapter }), { url: '/data' }, options).catch(
     error => error.code,
