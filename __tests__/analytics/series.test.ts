@@ -1,5 +1,5 @@
 import { parseDateKey } from '../../src/analytics/day';
-import { computeSeries, computeSeriesAverage } from '../../src/analytics/series';
+import { computeSeries } from '../../src/analytics/series';
 import { buildChartConfig } from '../../test/builders';
 import { buildHistory } from '../../test/history';
 
@@ -100,15 +100,5 @@ describe('computeSeries', () => {
     const history = buildHistory({ entries: [{ value1: 5 }] });
 
     expect(computePoints(history, { grouping: 'weekday', filters: { min: 6 } })).toEqual([]);
-  });
-});
-
-describe('computeSeriesAverage', () => {
-  it('omits the periods before tracking started', () => {
-    const history = buildHistory({ valuesByDate: { '2026-06-28': 6, '2026-06-30': 3 } });
-
-    expect(computeSeriesAverage(computeSeries(history, buildChartConfig({ range: '30d' })))).toBe(
-      3,
-    );
   });
 });

@@ -1,4 +1,4 @@
-import { mean, pairs } from 'd3-array';
+import { pairs } from 'd3-array';
 import type { ChartOptions, Grouping } from '../models/chartConfig';
 import type { DayIndex, DayRange } from './day';
 import { findTrackingStartDay, type MetricHistory } from './history';
@@ -54,15 +54,4 @@ export function computeSeries(history: MetricHistory, options: SeriesOptions): S
     points = accumulateValues(points);
   }
   return { grouping, range, trackingStartDay: findTrackingStartDay(history), points };
-}
-
-/** Omits the periods that ended before tracking started. */
-export function listTrackedPoints({ grouping, points, trackingStartDay }: Series): SeriesPoint[] {
-  return hasTimeAxis(grouping)
-    ? points.filter(point => point.entryCount > 0 || point.end > trackingStartDay)
-    : points;
-}
-
-export function computeSeriesAverage(series: Series): number | undefined {
-  return mean(listTrackedPoints(series), point => point.value);
 }
