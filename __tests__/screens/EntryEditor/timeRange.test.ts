@@ -28,6 +28,15 @@ describe('replaceRangeClock', () => {
     expect(pickStartClock('28T20:00', '30T08:00', '19:00').start).toBe(parseTime('28T19:00'));
   });
 
+  it('moves the end to the next date when the start date is fixed', () => {
+    const afternoon = createRange(parseTime('30T11:00'), parseTime('30T18:00'));
+    const range = replaceRangeDay(buildCalendar(), afternoon, 'start', parseDateKey('2026-06-27'));
+    const clock = new Date(parseTime('01T06:45'));
+    expect(replaceRangeClock(buildCalendar(), range, 'end', clock, Date.parse(TEST_NOW)).end).toBe(
+      parseTime('28T06:45'),
+    );
+  });
+
   it('drops the seconds of the other bound', () => {
     expect(pickStartClock('30T07:00', '30T08:00:37', '07:30').end).toBe(parseTime('30T08:00'));
   });
@@ -44,12 +53,24 @@ describe('replaceRangeDay', () => {
     });
   });
 
-  it('moves only the start with the start date, and fixes that date', () => {
-    expect(replaceRangeDay(buildCalendar(), night, 'start', day)).toEqual({
+  it('moves the whole range with the start date', () => {
+    expect(replaceRangeDay(buildCalendar(), night, 'start', day)).toMatchObject({
+      start: parseTime('27T23:00'),
+      end: parseTime('28T07:00'),
+    });
+  });
+
+  it('spans several days once both dates are picked', () => {
+    const range = replaceRangeDay(buildCalendar(), night, 'start', day);
+    expect(replaceRangeDay(buildCalendar(), range, 'end', day + 3)).toMatchObject({
       start: parseTime('27T23:00'),
       end: parseTime('30T07:00'),
-      isStartDateFixed: true,
     });
+  });
+
+  it('does not move the end past today', () => {
+    const today = parseDateKey('2026-06-30');
+    expect(replaceRangeDay(buildCalendar(), night, 'start', today).end).toBe(parseTime('30T07:00'));
   });
 });
 

@@ -22,6 +22,10 @@ export function replaceDay(calendar: Calendar, time: number, day: DayIndex): num
   return addDays(time, day - getTimeDay(calendar, time));
 }
 
+export function clampToToday(calendar: Calendar, time: number): number {
+  return replaceDay(calendar, time, Math.min(getTimeDay(calendar, time), calendar.today));
+}
+
 function combineDateAndClock(date: DayIndex, clock: Date): number {
   return toLocalDate(date).setHours(clock.getHours(), clock.getMinutes());
 }

@@ -4,6 +4,7 @@ import type { Entry } from '../../../models/entry';
 import { MS_PER_DAY, MS_PER_SECOND } from '../../../utils/time';
 import {
   addDays,
+  clampToToday,
   findPreviousOccurrence,
   getTimeDay,
   replaceClock,
@@ -14,12 +15,15 @@ import {
 export type RangeBound = 'start' | 'end';
 
 export interface TimeRange extends Record<RangeBound, number> {
-  /** While false, start stays within the day before end, so 23:05 to 06:45 needs no date. */
-  isStartDateFixed: boolean;
+  /** A date that is not fixed follows the other bound, so 23:05 to 06:45 needs at most one date. */
+  isDateFixed: Record<RangeBound, boolean>;
 }
 
+type RangeClocks = Record<RangeBound, Date>;
+
 export function createRange(start: number, end: number): TimeRange {
-  return { start, end, isStartDateFixed: end - start >= MS_PER_DAY };
+  const isMultiDay = end - start >= MS_PER_DAY;
+  return { start, end, isDateFixed: { start: isMultiDay, end: isMultiDay } };
 }
 
 export function createRangeFromLength(seconds: number, end: number): TimeRange {
@@ -38,24 +42,39 @@ export function getRangeSeconds({ start, end }: Record<RangeBound, number>): num
   return Math.round((end - start) / MS_PER_SECOND);
 }
 
-/** The range lasts a whole number of seconds, at least 1. Correcting its end never moves its start. */
+/** The range lasts a whole number of seconds, at least 1. Correcting one bound never moves the other. */
 export function createTimerRange(start: number, now: number): TimeRange {
   const seconds = Math.max(1, getRangeSeconds({ start, end: now }));
-  return { start, end: start + seconds * MS_PER_SECOND, isStartDateFixed: true };
+  return { start, end: start + seconds * MS_PER_SECOND, isDateFixed: { start: true, end: true } };
 }
 
+/** Moves a bound whose date is not fixed to within a day of the other bound. */
+function alignBounds(calendar: Calendar, range: TimeRange, clocks: RangeClocks): TimeRange {
+  if (!range.isDateFixed.start) {
+    return { ...range, start: findPreviousOccurrence(clocks.start, range.end) };
+  }
+  if (!range.isDateFixed.end) {
+    const end = findPreviousOccurrence(clocks.end, addDays(range.start, 1));
+    return { ...range, end: clampToToday(calendar, end) };
+  }
+  return range;
+}
+
+/** Fixes the date of bound. The other bound moves by as many days, unless its date is fixed. */
 export function replaceRangeDay(
   calendar: Calendar,
   range: TimeRange,
   bound: RangeBound,
   day: DayIndex,
 ): TimeRange {
-  if (bound === 'start') {
-    return { ...range, start: replaceDay(calendar, range.start, day), isStartDateFixed: true };
-  }
-  const dayCount = day - getTimeDay(calendar, range.end);
-  const start = range.isStartDateFixed ? range.start : addDays(range.start, dayCount);
-  return { ...range, start, end: addDays(range.end, dayCount) };
+  const dayCount = day - getTimeDay(calendar, range[bound]);
+  const shiftBound = (key: RangeBound) =>
+    key !== bound && range.isDateFixed[key] ? range[key] : addDays(range[key], dayCount);
+  return {
+    start: shiftBound('start'),
+    end: clampToToday(calendar, shiftBound('end')),
+    isDateFixed: { ...range.isDateFixed, [bound]: true },
+  };
 }
 
 /** Drops the seconds of both bounds, so that the length equals the difference of the shown times. */
@@ -70,11 +89,8 @@ export function replaceRangeClock(
     ...range,
     start: truncateToMinute(range.start),
     end: truncateToMinute(range.end),
+    [bound]: replaceClock(calendar, range[bound], clock, now),
   };
-  updatedRange[bound] = replaceClock(calendar, range[bound], clock, now);
-  if (!range.isStartDateFixed) {
-    const startClock = bound === 'start' ? clock : new Date(range.start);
-    updatedRange.start = findPreviousOccurrence(startClock, updatedRange.end);
-  }
-  return updatedRange;
+  const clocks = { start: new Date(range.start), end: new Date(range.end), [bound]: clock };
+  return alignBounds(calendar, updatedRange, clocks);
 }
