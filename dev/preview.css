@@ -55,6 +55,20 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores selectionColor. */
+::selection {
+  background: light-dark(#6366f140, #818cf850);
+}
+
+input[inputmode='none']::selection {
+  background: transparent;
+}
+
 .date-time-picker {
   padding: 12px;
   border: 1px solid light-dark(#e5e7eb, #283145);
