@@ -140,3 +140,22 @@ test('entry editor: forgotten timer', async ({ page }) => {
   await pressButton(page, 'Stop timer');
   await captureScreen(page, 'entryEditor-timerTooLong');
 });
+
+test('discard sheet', async ({ page }) => {
+  await openApp(page);
+  await pressButton(page, 'Create metric');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Piano');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'discardSheet');
+});
+
+test('custom range sheet', async ({ page }) => {
+  await openApp(page, '/?demo');
+  await page.getByText('Water', { exact: true }).click();
+  await selectOption(page, 'Custom');
+  await captureScreen(page, 'customRange');
+  await pressButton(page, /^To \d/);
+  await page.getByLabel('Date picker').fill('2026-11-30');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'customRange-reversed');
+});

@@ -1,6 +1,9 @@
 import { test } from '@playwright/test';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/utils/time';
 import { buildEntry, buildMetric } from '../../test/builders';
+import { authenticate, generateEmail } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
+import { pressButton, selectOption } from '../support/controls';
 import { E2E_NOW, openApp } from '../support/openApp';
 import { openAppWithRecords } from '../support/seedApp';
 
@@ -57,4 +60,28 @@ test('metric reordering', async ({ page }) => {
   await page.getByRole('button', { name: 'Reorder metrics' }).click();
   await page.getByRole('button', { name: 'Move Water down' }).waitFor();
   await captureScreen(page, 'metricList-reorder');
+});
+
+test('metric list with a running timer', async ({ page }) => {
+  await openAppWithRecords(page, {
+    metrics: [buildMetric({ name: 'Reading', kind: 'duration', goalValue: 1800 })],
+  });
+  await pressButton(page, 'Add entry to Reading');
+  await selectOption(page, 'Timer');
+  await pressButton(page, 'Start timer');
+  await pressButton(page, 'Close');
+  await page.clock.fastForward(72 * MS_PER_MINUTE);
+  await captureScreen(page, 'metricList-timer');
+});
+
+test('metric list with an overdue sync', async ({ page }) => {
+  await openAppWithRecords(page, { metrics: [buildMetric({ name: 'Fern', kind: 'event' })] });
+  await pressButton(page, 'Add entry to Fern');
+  await pressButton(page, 'Save entry');
+  await authenticate(page, 'Create account', generateEmail());
+  await pressButton(page, 'Back');
+  await page.getByRole('tab', { name: 'Metrics' }).click();
+  await page.clock.fastForward(8 * MS_PER_DAY);
+  await page.getByText('Some changes aren’t backed up').waitFor();
+  await captureScreen(page, 'metricList-syncOverdue');
 });
