@@ -44,7 +44,7 @@ describe('timestamp when the day starts at 04:00', () => {
     const editor = await openEntryEditor(metric, { settings, day: parseDateKey('2026-06-12') });
     await editor.pressButton(/^Time/);
     await pickTime('01:30');
-    expect(screen.getByText(/early on Sat,? 13 Jun/)).toBeOnTheScreen();
+    expect(screen.getByText(/1:30 on Sat,? 13 Jun counts for the day before/)).toBeOnTheScreen();
     expect(await editor.saveEntry()).toMatchObject([{ timestamp: '2026-06-13T01:30:00.000Z' }]);
   });
 

@@ -68,6 +68,20 @@ describe('buildGoalHint', () => {
     );
   });
 
+  it('names the goal that a single entry misses when aggregate is avg', () => {
+    const weight = {
+      unit: 'kg',
+      aggregate: 'avg',
+      goalValue: 77,
+      goalDirection: 'atMost',
+    } as const;
+    expect(buildHint(weight, 78.4)?.text).toBe('Above your 77 kg goal');
+  });
+
+  it('returns undefined for a goal of at most 0', () => {
+    expect(buildHint({ kind: 'event', goalValue: 0, goalDirection: 'atMost' }, 1)).toBeUndefined();
+  });
+
   it('returns undefined without a goal', () => {
     expect(buildHint({}, 5)).toBeUndefined();
   });

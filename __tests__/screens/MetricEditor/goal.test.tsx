@@ -18,6 +18,14 @@ describe('goal of a new metric', () => {
     expect(screen.getByRole('switch', { name: 'At least 2,000 ml a day' })).toBeChecked();
   });
 
+  it('suggests 0 for an event with direction atMost', async () => {
+    const editor = await openMetricEditor({ name: 'Smoked' });
+    await editor.selectOption('Event');
+    await editor.toggleSwitch(/Set a goal/);
+    await editor.selectOption('At most');
+    expect(screen.getByText('Quitting a habit? Set the goal to 0.')).toBeOnTheScreen();
+  });
+
   it('is stored in seconds for a duration', async () => {
     const editor = await openMetricEditor({ presetId: 'sleep' });
     replaceText('Goal minutes', '30');

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildMetric } from '../../../test/builders';
-import { renderApp } from '../../../test/renderApp';
+import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const records = {
   metrics: [
@@ -22,6 +22,18 @@ describe('metric list filters', () => {
     await user.press(screen.getByRole('radio', { name: 'Finance' }));
 
     expect(screen.getByLabelText(/^Add entry/)).toHaveAccessibleName('Add entry to Café visits');
+  });
+
+  it('clears the category filter when the user starts a new metric', async () => {
+    const { user } = await renderApp({ records });
+    await user.press(screen.getByRole('radio', { name: 'Finance' }));
+
+    await user.press(screen.getByRole('button', { name: 'New metric' }));
+    await user.press(screen.getByRole('button', { name: 'Create metric' }));
+    await advanceTime(500);
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+
+    expect(screen.getByRole('radio', { name: 'All' })).toBeChecked();
   });
 
   it('searches without regard to case and accents', async () => {

@@ -57,6 +57,12 @@ describe('metric card', () => {
     expect(screen.queryByLabelText(/Streak/)).not.toBeOnTheScreen();
   });
 
+  it('does not prompt for a first entry when the goal is at most 0', async () => {
+    await renderCard({ kind: 'event', goalValue: 0, goalDirection: 'atMost' }, {});
+
+    expect(screen.getByText('None so far')).toBeOnTheScreen();
+  });
+
   it('shows the elapsed time of a running timer', async () => {
     const metric = buildMetric({ kind: 'duration' });
     const { store } = await renderApp({ records: { metrics: [metric] } });

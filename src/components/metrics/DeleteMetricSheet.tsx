@@ -34,7 +34,11 @@ export function DeleteMetricSheet({ sheet, onDeleted }: DeleteMetricSheetProps) 
     <ConfirmSheet
       sheet={sheet}
       title={t('metrics.deleteTitle', { name: metric.name })}
-      message={t('metrics.deleteMessage', { entryCount: formatEntryCount(entryCount) })}
+      message={
+        entryCount === 0
+          ? t('metrics.deleteEmptyMessage')
+          : t('metrics.deleteMessage', { entryCount: formatEntryCount(entryCount) })
+      }
       confirmLabel={t('metrics.deleteConfirm')}
       onConfirm={confirmDeletion}
     />

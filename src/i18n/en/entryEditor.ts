@@ -16,7 +16,8 @@ export const entryEditor = {
   time: 'Time',
   start: { title: 'Start', date: 'Start date', time: 'Start time' },
   end: { title: 'End', date: 'End date', time: 'End time', at: 'Until {{time}}' },
-  beforeDayStart: 'Your day starts at {{dayStart}}, so {{time}} here is early on {{date}}.',
+  beforeDayStart:
+    '{{time}} on {{date}} counts for the day before, as your day starts at {{dayStart}}.',
   note: 'Note',
   notePlaceholder: 'Add a note',
   durationMode: {
@@ -39,7 +40,7 @@ export const entryEditor = {
   savedValue: 'Saved as {{value}}',
   lastEntry: 'Last: {{value}} · {{day}}',
   lastEvent: 'Last: {{day}} · {{time}}',
-  firstEntry: 'Your first entry',
+  noEntries: 'Nothing logged yet',
   goal: {
     progress: 'Goal progress',
     otherPeriod: { day: 'that day', week: 'that week', month: 'that month' },
@@ -50,6 +51,7 @@ export const entryEditor = {
       exceeded: 'Brings {{period}} to {{figure}} · {{overrun}} over',
       average: 'Makes {{period}}’s average {{figure}} · goal {{target}}',
       met: 'Meets your {{amount}} goal',
+      missed: { atLeast: 'Below your {{amount}} goal', atMost: 'Above your {{amount}} goal' },
       countMet: 'Meets your goal for {{period}}',
       countAlreadyMet: 'Your goal for {{period}} is already met',
     },

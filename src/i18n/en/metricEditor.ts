@@ -40,7 +40,7 @@ export const metricEditor = {
   unit: 'Unit',
   unitPlaceholder: 'kg, km, €…',
   aggregate: { title: 'Several entries', sum: 'Add up', avg: 'Average' },
-  dayAttribution: { title: 'Counts on', start: 'Start day', end: 'End day' },
+  dayAttribution: { title: 'Overnight entries count on', start: 'Start day', end: 'End day' },
   value2: {
     title: 'Second measurement',
     hint: 'One more value with each entry',
@@ -61,6 +61,7 @@ export const metricEditor = {
     atLeast: 'At least',
     atMost: 'At most',
     period: 'Goal period',
+    quitHint: 'Quitting a habit? Set the goal to 0.',
     recount: 'Streaks will be recounted from your first entry.',
   },
   errors: {

@@ -23,6 +23,7 @@ export const metricList = {
   goalsToGo: '{{names}} to go',
   allGoalsMet: 'All done',
   noEntries: 'Tap + to log the first one',
+  noEntriesForZeroGoal: 'None so far',
   justNow: 'Just now',
   minutesAgo: '{{count}} min ago',
   timerRunning: 'Timer running',
@@ -33,7 +34,7 @@ export const metricList = {
   options: 'Options',
   unsynced: {
     title: 'Some changes aren’t backed up',
-    subtitle: 'They have waited over a week for a sync',
+    subtitle: 'The oldest is over a week old. Sync to keep them safe.',
   },
   archived: {
     title: 'Archived metrics',

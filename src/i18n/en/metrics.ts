@@ -12,6 +12,7 @@ export const metrics = {
   deleted: '{{name}} deleted',
   deleteTitle: 'Delete {{name}}?',
   deleteMessage: 'This deletes the metric, its charts and {{entryCount}}. You can’t undo it.',
+  deleteEmptyMessage: 'This deletes the metric and its charts. You can’t undo it.',
   deleteConfirm: 'Delete metric',
   streak: 'Streak of {{length}}',
   goalStatus: { met: 'Done', onTrack: 'On track' },

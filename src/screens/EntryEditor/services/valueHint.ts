@@ -25,9 +25,12 @@ function getHintType(
   periodValue: number,
 ) {
   const isSatisfied = satisfiesGoal(periodValue, goal);
-  const isMetByOneEntry = isSatisfied && previousTotal.entryCount === 0;
+  const isOnlyEntry = previousTotal.entryCount === 0;
+  if (aggregate === 'avg' && !isOnlyEntry) {
+    return 'average';
+  }
   if (aggregate === 'avg') {
-    return isMetByOneEntry ? 'met' : 'average';
+    return isSatisfied ? 'met' : (`missed.${goal.direction}` as const);
   }
   if (periodValue === previousTotal.sum) {
     return 'unchanged';
@@ -38,12 +41,13 @@ function getHintType(
   if (isSatisfied && (kind === 'boolean' || kind === 'event')) {
     return satisfiesGoal(previousTotal.sum, goal) ? 'countAlreadyMet' : 'countMet';
   }
-  return isMetByOneEntry ? 'met' : 'total';
+  return isSatisfied && isOnlyEntry ? 'met' : 'total';
 }
 
 /**
  * Describes the goal period that contains day after value is added. history must not contain the
- * edited entry. Returns undefined without a goal, and for an average without value.
+ * edited entry. Returns undefined without a goal, for a total whose goal is 0, and for an average
+ * without value.
  */
 export function buildGoalHint(
   history: MetricHistory,
@@ -55,7 +59,7 @@ export function buildGoalHint(
   const goal = getGoal(metric);
   const measurement = getMeasurement(metric);
   const isSum = measurement.aggregate === 'sum';
-  if (!goal || (!isSum && value === undefined)) {
+  if (!goal || (isSum ? goal.value === 0 : value === undefined)) {
     return undefined;
   }
 
@@ -65,8 +69,7 @@ export function buildGoalHint(
   const periodValue = aggregateTotal(total, measurement.aggregate) ?? 0;
 
   const isCurrentPeriod = range.firstDay <= calendar.today && calendar.today <= range.lastDay;
-  const shownValue =
-    isSum || total.entryCount === 1 ? periodValue : roundAverage(periodValue, measurement.unit);
+  const shownValue = isSum ? periodValue : roundAverage(periodValue, measurement.unit);
   const amount = formatAmount(goal.value, measurement);
   const textOptions = {
     amount,
@@ -95,7 +98,7 @@ export function buildLastEntryHint(history: MetricHistory, formatter: Formatter)
   const { metric, calendar } = history;
   const { lastEntry } = getEntryOverview(history);
   if (!lastEntry) {
-    return { text: i18n.t('entryEditor.firstEntry') };
+    return { text: i18n.t('entryEditor.noEntries') };
   }
   const day = getEntryDay(calendar, lastEntry, metric.dayAttribution);
   return {

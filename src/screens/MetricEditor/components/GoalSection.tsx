@@ -18,6 +18,8 @@ export function GoalSection({ form }: MetricFormProps) {
   const { formatGoal } = useFormatter();
   const { fields, goalDraft, updateGoal } = form;
   const goal = getGoal(fields);
+  const isCount = fields.kind === 'event' || fields.kind === 'boolean';
+  const hasQuitHint = isCount && fields.goalDirection === 'atMost' && fields.goalValue !== 0;
   return (
     <Section title={t('metricEditor.goal.title')}>
       <ListGroup>
@@ -52,6 +54,7 @@ export function GoalSection({ form }: MetricFormProps) {
           </View>
         )}
       </ListGroup>
+      {hasQuitHint && <HelperText text={t('metricEditor.goal.quitHint')} />}
       {form.willRecountStreaks && <HelperText text={t('metricEditor.goal.recount')} />}
     </Section>
   );

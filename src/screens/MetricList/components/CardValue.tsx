@@ -31,7 +31,7 @@ export function CardValue({ metric, lastEntry, timerStart }: CardValueProps) {
   if (!lastEntry) {
     return (
       <Typography variant="bodySmall" color="textSecondary" style={styles.hint}>
-        {t('metricList.noEntries')}
+        {t(metric.goalValue === 0 ? 'metricList.noEntriesForZeroGoal' : 'metricList.noEntries')}
       </Typography>
     );
   }

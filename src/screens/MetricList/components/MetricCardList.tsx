@@ -53,7 +53,7 @@ export function MetricCardList({ viewModel }: MetricListProps) {
       <Typography variant="caption" color="textSecondary" align="center">
         {t('metricList.gestureHint')}
       </Typography>
-      {viewModel.metrics.length > 1 && (
+      {viewModel.canReorder && (
         <Button
           isCompact
           variant="text"

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { MenuSheet } from '../../../components/MenuSheet';
+import { MenuSheet, type MenuItem } from '../../../components/MenuSheet';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { DeleteMetricSheet } from '../../../components/metrics/DeleteMetricSheet';
 import { ReorderSheet } from '../../../components/ReorderSheet';
@@ -13,6 +13,11 @@ export function MetricListSheets({ viewModel }: MetricListProps) {
   const menu = useMetricMenu();
   const { newMetricSheet, menuSheet, reorderSheet } = viewModel;
   const menuMetric = menuSheet.value;
+  const reorderItem: MenuItem = {
+    icon: 'swap-vertical',
+    title: t('metrics.reorder'),
+    onPress: reorderSheet.open,
+  };
   return (
     <>
       <MenuSheet
@@ -39,7 +44,7 @@ export function MetricListSheets({ viewModel }: MetricListProps) {
           title={menuMetric.name}
           items={[
             menu.createEditItem(menuMetric),
-            { icon: 'swap-vertical', title: t('metrics.reorder'), onPress: reorderSheet.open },
+            ...(viewModel.canReorder ? [reorderItem] : []),
             menu.createArchiveItem(menuMetric),
             menu.createDeleteItem(menuMetric),
           ]}

@@ -36,11 +36,18 @@ export function useMetricListViewModel() {
     [metrics, isSearching, query, category],
   );
 
+  /** A filter could hide the metric that the user is about to create. */
+  function clearFilters() {
+    setIsSearching(false);
+    selectCategory(undefined);
+  }
+
   return {
     todayLabel: formatDay(today, 'longWeekdayDayMonth'),
     metrics,
     visibleMetrics,
     hasArchivedMetrics,
+    canReorder: metrics.length > 1,
     isSyncOverdue: useAppSelector(selectIsSyncOverdue),
     categories,
     category,
@@ -56,8 +63,14 @@ export function useMetricListViewModel() {
     menuSheet: useSheet<Metric>(),
     reorderSheet: useSheet(),
     reorderMetrics: (orderedIds: string[]) => dispatch(reorderMetrics(orderedIds)),
-    openMetricEditor: (name?: string) => navigation.navigate('MetricEditor', { name }),
-    openPresetGallery: () => navigation.navigate('PresetGallery'),
+    openMetricEditor(name?: string) {
+      clearFilters();
+      navigation.navigate('MetricEditor', { name });
+    },
+    openPresetGallery() {
+      clearFilters();
+      navigation.navigate('PresetGallery');
+    },
     openArchivedMetrics: () => navigation.navigate('ArchivedMetrics'),
     openAccount: () => navigation.navigate('Account'),
   };
