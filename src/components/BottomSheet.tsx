@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, Pressable, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FocusedFieldContext } from '../hooks/useFocusedField';
 import type { SheetState } from '../hooks/useSheet';
 import { useTheme } from '../hooks/useTheme';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useStyles } from './styles/BottomSheet.styles';
 import { Typography } from './Typography';
 
@@ -86,15 +82,15 @@ export function BottomSheet({
             {title}
           </Typography>
           {isScrollable ? (
-            <ScrollView
+            <KeyboardAwareScrollView
               alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.content, Boolean(footer) && styles.contentAboveFooter]}
             >
               {children}
-            </ScrollView>
+            </KeyboardAwareScrollView>
           ) : (
-            children
+            // A field in the sheet must not scroll the screen that renders the sheet.
+            <FocusedFieldContext value={undefined}>{children}</FocusedFieldContext>
           )}
           {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
           <View style={{ height: insets.bottom }} />

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useFontScale } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { useStyles } from './styles/HelperText.styles';
@@ -20,7 +21,8 @@ interface HelperTextProps {
 /** A hint, confirmation or validation error beside a control. */
 export function HelperText({ text, type = 'info', style }: HelperTextProps) {
   const styles = useStyles();
-  const { size } = useTheme();
+  const { size, spacing } = useTheme();
+  const fontScale = useFontScale('bodySmall');
   const { icon, color } = APPEARANCES[type];
   const isError = type === 'error';
 
@@ -32,8 +34,8 @@ export function HelperText({ text, type = 'info', style }: HelperTextProps) {
 
   return (
     <View style={[styles.row, style]}>
-      <View style={styles.icon}>
-        <Icon name={icon} color={color} size={size.iconSmall} />
+      <View style={{ padding: spacing.xxs * fontScale }}>
+        <Icon name={icon} color={color} size={size.iconSmall * fontScale} />
       </View>
       <Typography
         role={isError ? 'alert' : undefined}

@@ -2,10 +2,11 @@ import { View } from 'react-native';
 import type { IconName } from '../models/icons';
 import { applyOpacity } from '../theme';
 import { Icon } from './Icon';
-import { useStyles } from './styles/IconBadge.styles';
+import { styles } from './styles/IconBadge.styles';
 
 const DEFAULT_SIZE = 40;
 const ICON_SIZE_RATIO = 0.55;
+const RADIUS_RATIO = 0.3;
 const BACKGROUND_OPACITY = 0.15;
 
 interface IconBadgeProps {
@@ -16,10 +17,14 @@ interface IconBadgeProps {
 }
 
 export function IconBadge({ icon, tint, size = DEFAULT_SIZE }: IconBadgeProps) {
-  const styles = useStyles();
   const backgroundColor = applyOpacity(tint, BACKGROUND_OPACITY);
   return (
-    <View style={[styles.badge, { width: size, height: size, backgroundColor }]}>
+    <View
+      style={[
+        styles.badge,
+        { width: size, height: size, borderRadius: size * RADIUS_RATIO, backgroundColor },
+      ]}
+    >
       <Icon name={icon} tint={tint} size={Math.round(size * ICON_SIZE_RATIO)} />
     </View>
   );

@@ -1,6 +1,7 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import type { ReactNode, RefObject } from 'react';
+import { KeyboardAvoidingView, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SnackbarOutlet } from './Snackbar';
 import { StorageErrorBanner } from './StorageErrorBanner';
@@ -9,7 +10,7 @@ import { useStyles } from './styles/Screen.styles';
 interface ScreenProps extends ScreenHeaderProps {
   /** Default: true. Pass false when children is a list, which scrolls and pads itself. */
   isScrollable?: boolean;
-  scrollViewRef?: Ref<ScrollView>;
+  scrollViewRef?: RefObject<ScrollView | null>;
   /** Stays below the header while children scroll. */
   pinnedContent?: ReactNode;
   /** Stays above the keyboard. */
@@ -46,13 +47,9 @@ export function Screen({
       {pinnedContent && <View style={styles.pinnedContent}>{pinnedContent}</View>}
       <View style={styles.body}>
         {isScrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.scrollContent}
-          >
+          <KeyboardAwareScrollView ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           children
         )}

@@ -28,7 +28,7 @@ export function ScreenHeader({ type, title, overline, actions }: ScreenHeaderPro
         <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
       )}
       {type === 'modal' && <IconButton icon="close" label={t('common.close')} onPress={goBack} />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, !actions && styles.titlesWithoutActions]}>
         {overline !== undefined && (
           <Typography variant="control" weight="regular" color="textSecondary" numberOfLines={1}>
             {overline}

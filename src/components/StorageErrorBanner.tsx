@@ -19,7 +19,7 @@ export function StorageErrorBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="alert-circle-outline" color="error" />
-      <Typography role="alert" variant="bodySmall" style={styles.message}>
+      <Typography role="alert" variant="control" weight="regular" style={styles.message}>
         {t('app.writeFailed')}
       </Typography>
       <Button

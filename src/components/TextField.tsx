@@ -1,8 +1,10 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useFocusedField } from '../hooks/useFocusedField';
+import { useFontScale } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../models/icons';
-import { maxFontScales } from '../theme';
+import { maxFontScales, textVariants } from '../theme';
 import { HelperText } from './HelperText';
 import { Icon } from './Icon';
 import { useStyles } from './styles/TextField.styles';
@@ -36,18 +38,31 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const containerRef = useFocusedField(isFocused);
+  const lineHeight = textVariants.body.lineHeight * useFontScale('body');
   return (
-    <View style={[styles.container, style]}>
+    <View ref={containerRef} style={[styles.container, style]}>
       {!isLabelHidden && (
         <Typography aria-hidden variant="bodySmall" weight="medium" color="textSecondary">
           {label}
         </Typography>
       )}
       <View
-        style={[styles.field, isFocused && styles.focused, error !== undefined && styles.invalid]}
+        style={[
+          styles.field,
+          inputProps.multiline && styles.multilineField,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
       >
         {icon && (
-          <View style={[styles.icon, inputProps.multiline && styles.multilineIcon]}>
+          <View
+            style={[
+              styles.icon,
+              { height: lineHeight },
+              inputProps.multiline && styles.multilineIcon,
+            ]}
+          >
             <Icon name={icon} />
           </View>
         )}

@@ -1,5 +1,5 @@
-import { createStyles } from '../../hooks/useTheme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = createStyles(({ radius }) => ({
-  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.card },
-}));
+export const styles = StyleSheet.create({
+  badge: { alignItems: 'center', justifyContent: 'center' },
+});

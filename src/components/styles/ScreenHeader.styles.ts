@@ -8,6 +8,12 @@ export const useStyles = createStyles(({ spacing, size }) => ({
     minHeight: size.row,
     paddingHorizontal: spacing.xs,
   },
-  tabHeader: { minHeight: size.row + spacing.lg, paddingStart: spacing.lg, paddingEnd: spacing.sm },
+  tabHeader: {
+    minHeight: size.row + spacing.lg,
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
+  },
   titles: { flex: 1 },
+  titlesWithoutActions: { marginEnd: spacing.md },
 }));

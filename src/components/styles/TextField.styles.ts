@@ -11,10 +11,11 @@ export const useStyles = createStyles(({ colors, spacing, radius, size, borderWi
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  multilineField: { flexWrap: 'wrap' },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
-  icon: { paddingStart: spacing.md },
-  multilineIcon: { alignSelf: 'flex-start', paddingTop: spacing.md },
+  icon: { justifyContent: 'center', minHeight: size.icon, paddingStart: spacing.md },
+  multilineIcon: { alignSelf: 'flex-start', marginTop: spacing.md },
   input: {
     flex: 1,
     minWidth: 0,
@@ -27,5 +28,12 @@ export const useStyles = createStyles(({ colors, spacing, radius, size, borderWi
   },
   multilineInput: { paddingTop: spacing.md, paddingBottom: spacing.md, textAlignVertical: 'top' },
   suffix: { maxWidth: '40%', paddingEnd: spacing.md },
-  multilineSuffix: { alignSelf: 'flex-end', paddingBottom: spacing.md },
+  // Takes a line of its own, so that the text keeps the full width.
+  multilineSuffix: {
+    width: '100%',
+    maxWidth: '100%',
+    marginTop: -spacing.sm,
+    paddingBottom: spacing.sm,
+    textAlign: 'right',
+  },
 }));

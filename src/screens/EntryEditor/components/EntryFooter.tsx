@@ -18,12 +18,7 @@ export function EntryFooter({ viewModel }: EntryEditorProps) {
   }
   return (
     <>
-      {viewModel.isPadVisible && (
-        <NumberPad
-          onKeyPress={viewModel.inputs.pressPadKey}
-          onLayout={viewModel.revealActiveInput}
-        />
-      )}
+      {viewModel.isPadVisible && <NumberPad onKeyPress={viewModel.inputs.pressPadKey} />}
       {refusalText !== undefined && <HelperText type="error" text={refusalText} />}
       <Button label={t('entryEditor.save')} onPress={viewModel.saveEntry} />
     </>

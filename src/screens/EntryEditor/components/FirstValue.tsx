@@ -4,10 +4,11 @@ import { HelperText } from '../../../components/HelperText';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Typography } from '../../../components/Typography';
+import { useFocusedField } from '../../../hooks/useFocusedField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { textVariants } from '../../../theme';
 import { requiresNumberPad } from '../services/numberPad';
-import { EVENT_BADGE_SIZE, useStyles } from '../styles/FirstValue.styles';
+import { BADGE_SIZE, EVENT_BADGE_SIZE, useStyles } from '../styles/FirstValue.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
 import { SignButton } from './SignButton';
 import { useIsCompactWindow } from './useIsCompactWindow';
@@ -57,10 +58,16 @@ export function FirstValue({ viewModel }: EntryEditorProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const isCompact = useIsCompactWindow();
-  const { metric, hint } = viewModel;
+  const { metric, hint, inputs, isPadVisible } = viewModel;
+  const fieldRef = useFocusedField(isPadVisible && inputs.activeInput?.valueKey === 'value1');
   const hasNumberPad = [metric.kind, metric.value2Kind].some(requiresNumberPad);
   return (
-    <View style={[!isCompact && styles.padded, !hasNumberPad && styles.expanded]}>
+    <View ref={fieldRef} style={[!isCompact && styles.padded, !hasNumberPad && styles.expanded]}>
+      {!hasNumberPad && metric.kind !== 'event' && (
+        <View style={styles.badge}>
+          <MetricBadge metric={metric} size={BADGE_SIZE} />
+        </View>
+      )}
       <View style={styles.valueRow}>
         <LargeValue viewModel={viewModel} />
       </View>

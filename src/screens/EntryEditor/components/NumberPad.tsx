@@ -9,10 +9,9 @@ import { useIsCompactWindow } from './useIsCompactWindow';
 
 interface NumberPadProps {
   onKeyPress(key: PadKey): void;
-  onLayout(): void;
 }
 
-export function NumberPad({ onKeyPress, onLayout }: NumberPadProps) {
+export function NumberPad({ onKeyPress }: NumberPadProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { decimalSeparator } = useFormatter().locale;
@@ -45,12 +44,7 @@ export function NumberPad({ onKeyPress, onLayout }: NumberPadProps) {
   }
 
   return (
-    <View
-      role="group"
-      aria-label={t('entryEditor.numberPad.title')}
-      style={styles.pad}
-      onLayout={onLayout}
-    >
+    <View role="group" aria-label={t('entryEditor.numberPad.title')} style={styles.pad}>
       {PAD_ROWS.map(keys => (
         <View key={keys[0]} style={styles.row}>
           {keys.map(renderKey)}

@@ -4,6 +4,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { Typography } from '../../../components/Typography';
+import { useFocusedField } from '../../../hooks/useFocusedField';
 import { formatValue2Name } from '../../../i18n/valueFormatter';
 import { textVariants } from '../../../theme';
 import { useStyles } from '../styles/SecondValue.styles';
@@ -65,9 +66,11 @@ function SecondValueControl({ viewModel }: EntryEditorProps) {
 
 export function SecondValue({ viewModel }: EntryEditorProps) {
   const styles = useStyles();
-  const error = viewModel.form.errors.value2;
+  const { form, inputs, isPadVisible } = viewModel;
+  const fieldRef = useFocusedField(isPadVisible && inputs.activeInput?.valueKey === 'value2');
+  const error = form.errors.value2;
   return (
-    <View style={styles.container}>
+    <View ref={fieldRef} style={styles.container}>
       <SecondValueControl viewModel={viewModel} />
       {error !== undefined && <HelperText type="error" text={error} />}
     </View>

@@ -1,6 +1,7 @@
 import { createStyles } from '../../../hooks/useTheme';
 import { textVariants } from '../../../theme';
 
+export const BADGE_SIZE = 64;
 export const EVENT_BADGE_SIZE = 96;
 
 const VALUE_ROW_HEIGHT = 80;
@@ -10,6 +11,7 @@ export const useStyles = createStyles(({ colors, spacing, size }) => ({
   padded: { paddingVertical: spacing.sm },
   // Moves the controls below the value down, within reach of the thumb.
   expanded: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  badge: { alignSelf: 'center' },
   valueRow: {
     flexDirection: 'row',
     alignItems: 'center',

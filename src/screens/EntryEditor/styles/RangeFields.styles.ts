@@ -7,12 +7,11 @@ export const useStyles = createStyles(({ spacing, size }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
     minHeight: size.row,
     paddingVertical: spacing.xs,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
   },
-  chips: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm },
+  chips: { flexDirection: 'row', flexShrink: 1, gap: spacing.sm, marginStart: 'auto' },
 }));

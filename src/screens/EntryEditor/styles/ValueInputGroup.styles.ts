@@ -13,6 +13,6 @@ export const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: spacing.xs,
+    columnGap: spacing.md,
   },
 }));

@@ -41,11 +41,10 @@ export function useEntryEditorViewModel(source: EntrySource) {
   const timeControls = useTimeControls(form);
   const timer = useTimer(form, source);
   const hint = useValueHint(form, source, entryDay);
-  const noteFocus = useNoteFocus(scrollViewRef);
+  const noteFocus = useNoteFocus();
   const { guard, hasExited, exitEditor } = useEditorExit(form.hasChanges);
 
-  function revealErrors(errors: EntryErrors) {
-    haptics.playFeedback('error');
+  function scrollToError(errors: EntryErrors) {
     if (errors.value1) {
       scrollViewRef.current?.scrollTo({ y: 0 });
     } else {
@@ -59,7 +58,8 @@ export function useEntryEditorViewModel(source: EntrySource) {
     }
     const errors = form.submitForm();
     if (!isEmpty(errors)) {
-      revealErrors(errors);
+      haptics.playFeedback('error');
+      scrollToError(errors);
       return;
     }
     const result = dispatch(
@@ -91,15 +91,6 @@ export function useEntryEditorViewModel(source: EntrySource) {
     guard.discardChanges();
   }
 
-  /** The number pad shrinks the scroll view when it appears, which can hide value 2. */
-  function revealActiveInput() {
-    if (inputs.activeInput?.valueKey === 'value2') {
-      scrollViewRef.current?.scrollToEnd();
-    } else {
-      scrollViewRef.current?.scrollTo({ y: 0 });
-    }
-  }
-
   return {
     metric,
     form,
@@ -116,7 +107,6 @@ export function useEntryEditorViewModel(source: EntrySource) {
     isPadVisible: inputs.activeInput !== undefined && !noteFocus.isFocused,
     saveEntry,
     deleteEntry,
-    revealActiveInput,
   };
 }
 

@@ -1,22 +1,15 @@
-import { useEffect, useRef, useState, type RefObject } from 'react';
-import { Keyboard, type ScrollView, type TextInput } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
 
-/** Tracks whether the note has the keyboard, and keeps the note, the form's last field, above it. */
-export function useNoteFocus(scrollViewRef: RefObject<ScrollView | null>) {
+export function useNoteFocus() {
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
 
+  // Android's back button hides the keyboard without blurring the input.
   useEffect(() => {
-    if (!isFocused) {
-      return undefined;
-    }
-    const subscriptions = [
-      Keyboard.addListener('keyboardDidShow', () => scrollViewRef.current?.scrollToEnd()),
-      // Android's back button hides the keyboard without blurring the input.
-      Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur()),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, [isFocused, scrollViewRef]);
+    const subscription = Keyboard.addListener('keyboardDidHide', () => inputRef.current?.blur());
+    return () => subscription.remove();
+  }, []);
 
   return {
     isFocused,

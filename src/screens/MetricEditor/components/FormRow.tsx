@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Typography } from '../../../components/Typography';
-import { useStyles } from '../styles/FormRow.styles';
+import { useFontScale } from '../../../hooks/useFontScale';
+import { MIN_CONTROL_WIDTH, useStyles } from '../styles/FormRow.styles';
 
 interface FormRowProps {
   /** Visible only: the control carries its own accessibility label. */
@@ -12,12 +13,13 @@ interface FormRowProps {
 /** A ListGroup row whose control wraps below its title when the two do not fit on one line. */
 export function FormRow({ title, children }: FormRowProps) {
   const styles = useStyles();
+  const flexBasis = MIN_CONTROL_WIDTH * useFontScale('control');
   return (
     <View style={styles.row}>
       <Typography aria-hidden weight="medium" style={styles.title}>
         {title}
       </Typography>
-      <View style={styles.control}>{children}</View>
+      <View style={[styles.control, { flexBasis }]}>{children}</View>
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { createStyles } from '../../../hooks/useTheme';
 
 const MIN_TITLE_WIDTH = 120;
-const MIN_CONTROL_WIDTH = 156;
+export const MIN_CONTROL_WIDTH = 156;
 
 export const useStyles = createStyles(({ spacing }) => ({
   row: {
@@ -13,5 +13,5 @@ export const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   title: { flexShrink: 1, minWidth: MIN_TITLE_WIDTH },
-  control: { flexGrow: 1, flexBasis: MIN_CONTROL_WIDTH },
+  control: { flexGrow: 1 },
 }));
