@@ -50,7 +50,7 @@ test('a running timer survives a reload', async ({ page }) => {
   await page.clock.setFixedTime('2027-01-09T18:25:00.000Z');
   await page.reload();
   await expect(page.getByRole('timer')).toHaveText('25:00');
-  await pressButton(page, /^(Add entry to|Open timer|Stop timer).* Reading/);
+  await pressButton(page, 'Open timer of Reading');
   await pressButton(page, 'Stop timer');
   await pressButton(page, 'Save entry');
 

@@ -23,7 +23,7 @@ describe('formatRelativeDay', () => {
     ['2026-06-30', /^Today$/],
     ['2026-06-29', /^Yesterday$/],
     ['2026-06-28', /^Sun,? 28 Jun$/],
-    ['2025-12-31', /^31 Dec 2025$/],
+    ['2025-12-31', /^Wed,? 31 Dec 2025$/],
   ])('formats %s on 2026-06-30 as %s', (date, expected) => {
     setTimeZone('America/Los_Angeles');
 

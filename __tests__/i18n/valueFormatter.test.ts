@@ -45,6 +45,7 @@ describe('formatGoal', () => {
   it.each([
     ['At least 2,000 ml a day', { kind: 'number', unit: 'ml' }, 2000, 'atLeast', 'day'],
     ['At least 3 times a week', { kind: 'event' }, 3, 'atLeast', 'week'],
+    ['At least once a day', { kind: 'boolean' }, 1, 'atLeast', 'day'],
     ['None all day', { kind: 'event' }, 0, 'atMost', 'day'],
     [
       'Daily average of at most 77 kg',

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { SheetState } from '../hooks/useSheet';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { HelperText } from './HelperText';
 import { IconButton } from './IconButton';
 import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
@@ -27,12 +28,32 @@ export function ReorderSheet({ sheet, title, items, onReorder }: ReorderSheetPro
     onReorder(ids);
   }
 
+  function renderMoveButton(index: number, direction: 'up' | 'down') {
+    const isUp = direction === 'up';
+    const boundaryIndex = isUp ? 0 : items.length - 1;
+    const moveToBoundary = () => moveItem(index, boundaryIndex);
+    return (
+      <IconButton
+        icon={`arrow-${direction}`}
+        label={t(`common.reorder.${direction}.step`, { name: items[index].title })}
+        disabled={index === boundaryIndex}
+        accessibilityActions={[
+          { name: 'moveToBoundary', label: t(`common.reorder.${direction}.boundary`) },
+        ]}
+        onAccessibilityAction={moveToBoundary}
+        onLongPress={moveToBoundary}
+        onPress={() => moveItem(index, isUp ? index - 1 : index + 1)}
+      />
+    );
+  }
+
   return (
     <BottomSheet
       sheet={sheet}
       title={title}
       footer={<Button label={t('common.done')} onPress={sheet.close} />}
     >
+      <HelperText text={t('common.reorder.hint')} />
       <ListGroup>
         {items.map(({ id, ...rowProps }, index) => (
           <ListRow
@@ -40,18 +61,8 @@ export function ReorderSheet({ sheet, title, items, onReorder }: ReorderSheetPro
             {...rowProps}
             trailing={
               <View style={styles.buttons}>
-                <IconButton
-                  icon="arrow-up"
-                  label={t('common.moveUp', { name: rowProps.title })}
-                  disabled={index === 0}
-                  onPress={() => moveItem(index, index - 1)}
-                />
-                <IconButton
-                  icon="arrow-down"
-                  label={t('common.moveDown', { name: rowProps.title })}
-                  disabled={index === items.length - 1}
-                  onPress={() => moveItem(index, index + 1)}
-                />
+                {renderMoveButton(index, 'up')}
+                {renderMoveButton(index, 'down')}
               </View>
             }
           />

@@ -72,7 +72,7 @@ export function createDateFormatter({ languageTag, uses24HourClock }: DeviceLoca
     if (day === today - 1) {
       return i18n.t('common.yesterday');
     }
-    return formatDay(day, isSameYear(day, today) ? 'weekdayDayMonth' : 'dayMonthYear');
+    return formatDay(day, isSameYear(day, today) ? 'weekdayDayMonth' : 'weekdayDayMonthYear');
   }
 
   function formatDaySpan(firstDay: DayIndex, lastDay: DayIndex): string {

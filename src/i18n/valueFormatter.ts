@@ -140,8 +140,9 @@ export function createValueFormatter({ formatNumber }: NumberFormatter) {
     if (direction === 'atMost' && value === 0) {
       return i18n.t(`common.goal.none.${period}`);
     }
+    const isCount = measurement.kind === 'boolean' || measurement.kind === 'event';
     return i18n.t(`common.goal.total.${direction}`, {
-      amount,
+      amount: isCount && value === 1 ? i18n.t('common.once') : amount,
       period: i18n.t(`common.perPeriod.${period}`),
     });
   }

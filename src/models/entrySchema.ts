@@ -20,6 +20,14 @@ const VALUE_SCHEMAS: Record<MetricKind, Joi.Schema> = {
   event: Joi.valid(1),
 };
 
+function getValue1Schema(kind: MetricKind): Joi.Schema {
+  return kind === 'event' ? Joi.forbidden() : VALUE_SCHEMAS[kind].required();
+}
+
+export function isValidValue1(value1: number | undefined, kind: MetricKind): boolean {
+  return !getValue1Schema(kind).validate(value1).error;
+}
+
 /** Validates the editable fields. tomorrowStart is the first timestamp that is on a future day. */
 export function validateEntry(
   fields: Partial<Entry>,
@@ -31,7 +39,7 @@ export function validateEntry(
     timestamp: timestampSchema.min(`${MIN_ENTRY_YEAR}-01-01`).less(tomorrowStart).required(),
     endTimestamp:
       kind === 'duration' ? timestampSchema.greater(Joi.ref('timestamp')) : Joi.forbidden(),
-    value1: kind === 'event' ? Joi.forbidden() : VALUE_SCHEMAS[kind].required(),
+    value1: getValue1Schema(kind),
     value2: value2Kind ? VALUE_SCHEMAS[value2Kind] : Joi.forbidden(),
     note: createTextSchema(MAX_NOTE_LENGTH),
   });

@@ -68,6 +68,11 @@ describe('editing a saved metric', () => {
     expect(screen.getByText(/Your entries use this type/)).toBeOnTheScreen();
   });
 
+  it('does not lock a kind for which the entries are invalid', async () => {
+    await openSavedMetric({ kind: 'boolean' }, { value1: 2500 });
+    expect(screen.getByRole('radio', { name: 'Number' })).toBeEnabled();
+  });
+
   it('locks the second measurement, with the reason, once an entry has value2', async () => {
     await openSavedMetric({ value2Kind: 'rating' }, { value1: 1, value2: 3 });
     expect(screen.getByRole('switch', { name: /Your entries use it/ })).toBeDisabled();

@@ -21,17 +21,22 @@ describe('metric card', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('shows the age of a recent entry in minutes', async () => {
+  it.each([
+    ['2026-06-30T17:40:00.000Z', '20 min ago'],
+    ['2026-06-30T14:30:00.000Z', '3 h ago'],
+    ['2026-06-29T23:00:00.000Z', 'Yesterday'],
+    ['2026-06-26T23:00:00.000Z', '4 days ago'],
+  ])('shows the age of an entry at %s as "%s"', async (timestamp, expectedText) => {
     const metric = buildMetric();
     const entry = buildEntry({
       metricId: metric.id,
-      timestamp: '2026-06-30T17:40:00.000Z',
+      timestamp,
       value1: 1,
     });
 
     await renderApp({ records: { metrics: [metric], entries: [entry] } });
 
-    expect(screen.getByText('20 min ago')).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it.each([

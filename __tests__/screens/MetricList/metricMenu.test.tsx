@@ -5,10 +5,13 @@ import { advanceTime, renderApp } from '../../../test/renderApp';
 
 const water = buildMetric({ name: 'Water', order: 0 });
 const steps = buildMetric({ name: 'Steps', order: 1 });
-const records = { metrics: [water, steps], entries: buildDailyEntries(water, { '2026-06-29': 1, '2026-06-30': 2 }) };
+const records = {
+  metrics: [water, steps],
+  entries: buildDailyEntries(water, { '2026-06-29': 1, '2026-06-30': 2 }),
+};
 
-async function selectMenuItem(name) {
-  const app = await renderApp({ records });
+async function selectMenuItem(name, metrics = records.metrics) {
+  const app = await renderApp({ records: { ...records, metrics } });
   await app.user.longPress(screen.getByText('Water'));
   await app.user.press(screen.getByRole('button', { name }));
   await advanceTime(500);
@@ -19,7 +22,9 @@ describe('metric menu', () => {
   it('opens through an accessibility action', async () => {
     await renderApp({ records });
 
-    fireEvent(screen.getByText('Water'), 'accessibilityAction', { nativeEvent: { actionName: 'options' } });
+    fireEvent(screen.getByText('Water'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'options' },
+    });
 
     expect(screen.getByRole('button', { name: 'Edit metric' })).toBeOnTheScreen();
   });
@@ -62,11 +67,33 @@ describe('metric menu', () => {
     expect(screen.getByText('Water')).toBeOnTheScreen();
   });
 
+  it('moves a metric to the first index on a long press', async () => {
+    const mood = buildMetric({ name: 'Mood', order: 2 });
+    const { user, store } = await selectMenuItem('Reorder metrics', [water, steps, mood]);
+
+    await user.longPress(screen.getByRole('button', { name: 'Move Mood up' }));
+
+    expect(selectActiveMetrics(store.getState())[0].name).toBe('Mood');
+  });
+
+  it('omits reordering for a single metric', async () => {
+    const { user } = await renderApp({ records: { metrics: [water] } });
+
+    await user.longPress(screen.getByText('Water'));
+
+    expect(screen.getByRole('button', { name: /(Edit|Reorder) metric/ })).toHaveTextContent(
+      /Edit metric/,
+    );
+  });
+
   it('reorders metrics', async () => {
     const { user, store } = await selectMenuItem('Reorder metrics');
 
     await user.press(screen.getByRole('button', { name: 'Move Steps up' }));
 
-    expect(selectActiveMetrics(store.getState()).map(({ name }) => name)).toEqual(['Steps', 'Water']);
+    expect(selectActiveMetrics(store.getState()).map(({ name }) => name)).toEqual([
+      'Steps',
+      'Water',
+    ]);
   });
 });

@@ -9,8 +9,6 @@ export const common = {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
-  moveDown: 'Move {{name}} down',
-  moveUp: 'Move {{name}} up',
   retry: 'Retry',
   undo: 'Undo',
   today: 'Today',
@@ -20,6 +18,7 @@ export const common = {
   logged: 'Logged',
   noValue: '—',
   value2: 'Second value',
+  once: 'once',
   times_one: 'time',
   times_other: 'times',
   entryCount_one: '{{formattedCount}} entry',
@@ -94,6 +93,11 @@ export const common = {
     to: 'To',
     apply: 'Use this range',
     startAfterEnd: 'The start date is after the end date',
+  },
+  reorder: {
+    hint: 'Hold an arrow to move all the way.',
+    up: { step: 'Move {{name}} up', boundary: 'Move to the top' },
+    down: { step: 'Move {{name}} down', boundary: 'Move to the bottom' },
   },
   discard: {
     title: 'Discard changes?',

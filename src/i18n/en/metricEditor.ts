@@ -54,7 +54,7 @@ export const metricEditor = {
   goal: {
     title: 'Goal',
     enable: 'Set a goal',
-    hint: 'Without one, any entry keeps your streak going',
+    hint: 'Without one, any entry extends a streak',
     value: 'Goal value',
     part: { hours: 'Goal hours', minutes: 'Goal minutes', seconds: 'Goal seconds' },
     direction: 'Goal direction',

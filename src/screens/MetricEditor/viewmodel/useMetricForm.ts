@@ -4,6 +4,7 @@ import union from 'lodash/union';
 import { useMemo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { isValidValue1 } from '../../../models/entrySchema';
 import { CATEGORIES, getGoal } from '../../../models/metric';
 import type { RootStackParamList } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
@@ -52,7 +53,8 @@ export function useMetricForm({ metricId = '', ...prefill }: RootStackParamList[
     categories,
     errors: visibleErrors,
     hasChanges: !isEqual(draft, initialDraft),
-    isKindLocked: hasEntries,
+    // A sync can merge a changed kind with entries of the previous kind, which must stay selectable.
+    isKindLocked: hasEntries && isValidValue1(entries[0].value1, initialDraft.kind),
     isValue2Locked: initialDraft.hasValue2 && hasValue2Entries,
     willRecountStreaks: hasEntries && !isEqual(getGoal(fields), getGoal(savedMetric ?? {})),
     hasDuplicateName: metrics.some(

@@ -9,6 +9,9 @@ import type { Metric } from '../../../models/metric';
 import { useStyles } from '../styles/CardValue.styles';
 import { useEntryAge } from '../viewmodel/useEntryAge';
 
+/** A longer figure moves the sparkline to the next line when the two do not fit on one. */
+const MAX_SHORT_FIGURE_LENGTH = 9;
+
 interface CardValueProps {
   metric: Metric;
   lastEntry?: Entry;
@@ -20,7 +23,7 @@ export function CardValue({ metric, lastEntry, timerStart }: CardValueProps) {
   const { t } = useTranslation();
   if (timerStart) {
     return (
-      <View style={styles.value}>
+      <View style={[styles.value, styles.besideSparkline]}>
         <ElapsedTime startTimestamp={timerStart} variant="heading" color="primary" />
         <Typography variant="caption" color="textSecondary">
           {t('metricList.timerRunning')}
@@ -43,9 +46,10 @@ function LastEntryValue({ metric, entry }: { metric: Metric; entry: Entry }) {
   const { figure, unit, secondaryText } = useFormatter().formatEntryParts(entry, metric);
   const age = useEntryAge(entry);
   const isEvent = metric.kind === 'event';
+  const isShort = isEvent || figure.length <= MAX_SHORT_FIGURE_LENGTH;
   const details = isEvent ? [secondaryText] : [secondaryText, age];
   return (
-    <View style={styles.value}>
+    <View style={[styles.value, isShort && styles.besideSparkline]}>
       <Figure figure={isEvent ? age : figure} unit={unit} />
       <Typography variant="caption" color="textSecondary">
         {details.filter(Boolean).join(' · ')}

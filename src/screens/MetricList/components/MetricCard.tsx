@@ -49,7 +49,9 @@ export const MetricCard = memo(function MetricCardContent({ metric, onOpenMenu }
       <IconButton
         isFilled
         icon={timerStart ? 'timer-outline' : 'plus'}
-        label={t('metricList.addEntry', { name: metric.name })}
+        label={t(timerStart ? 'metricList.openTimer' : 'metricList.addEntry', {
+          name: metric.name,
+        })}
         accessibilityActions={[{ name: 'quickLog', label: t('metricList.quickLog') }]}
         onAccessibilityAction={logQuickEntry}
         onLongPress={logQuickEntry}

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import upperFirst from 'lodash/upperFirst';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -86,7 +87,7 @@ export function MetricCardList({ viewModel }: MetricListProps) {
           <Button
             icon="plus"
             label={t('metrics.create')}
-            onPress={() => viewModel.openMetricEditor(query)}
+            onPress={() => viewModel.openMetricEditor(upperFirst(query))}
           />
         </EmptyState>
       }

@@ -2,11 +2,13 @@ import { createStyles } from '../../../hooks/useTheme';
 
 export const useStyles = createStyles(({ spacing }) => ({
   value: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
+  besideSparkline: { flexBasis: 0 },
   hint: { flex: 1 },
 }));

@@ -3,6 +3,12 @@ import { createStyles } from '../../../hooks/useTheme';
 export const useStyles = createStyles(({ spacing }) => ({
   card: { marginBottom: spacing.sm, padding: 0 },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  valueRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  valueRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
   addButton: { position: 'absolute', top: spacing.md, end: spacing.md },
 }));
