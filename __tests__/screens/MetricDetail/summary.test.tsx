@@ -62,3 +62,13 @@ describe('goal summary', () => {
     expect(screen.getByText('40 € over')).toBeOnTheScreen();
   });
 });
+
+describe('latest entries', () => {
+  it('opens the day of the last entry from the summary', async () => {
+    const { user } = await renderMetricDetail({ valuesByDate: twoRuns });
+
+    await user.press(screen.getByText(/^Last entry/));
+
+    expect(screen.getByText('Sat, 6 Jun 2026')).toBeOnTheScreen();
+  });
+});

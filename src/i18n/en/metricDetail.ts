@@ -14,6 +14,7 @@ export const metricDetail = {
   summary: {
     notYet: 'Not yet',
     lastEntry: 'Last entry',
+    openHint: 'Opens the latest entries',
     lastValue: 'Last entry: {{value}}',
     average: 'on average {{period}}',
   },

@@ -37,7 +37,7 @@ export const MetricOverview = memo(function MetricOverviewContent({
   return (
     <View style={styles.container}>
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
-      <SummaryCard history={history} />
+      <SummaryCard history={history} onOpenDay={onOpenDay} />
       {entries.length === 0 && <FirstEntryCard metric={metric} />}
       <StatisticsCard history={history} />
       {showsCharts && <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />}

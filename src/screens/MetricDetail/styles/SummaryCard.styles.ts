@@ -5,5 +5,6 @@ export const useStyles = createStyles(({ spacing }) => ({
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
-  valuePart: { flexShrink: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center' },
+  text: { flexShrink: 1 },
 }));
