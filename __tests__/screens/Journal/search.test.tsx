@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { lightTheme } from '../../../src/theme';
 import { fireAccessibilityAction } from '../../../test/fireAccessibilityAction';
 import { listRowValues, renderJournal } from '../../../test/journal';
@@ -34,6 +35,17 @@ describe('Journal search', () => {
     await searchJournal('zeppelin');
 
     expect(screen.getByText(/No note or metric name matches “zeppelin”/)).toBeOnTheScreen();
+  });
+
+  it('closes on the back button of Android', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await searchJournal('water');
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByRole('searchbox')).not.toBeOnTheScreen();
+    expect(screen.getByLabelText('Show month calendar')).toBeOnTheScreen();
   });
 
   it('drops a deleted entry from the results', async () => {

@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { sum } from 'd3-array';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler } from 'react-native';
 import type { MetricHistory } from '../../../analytics/history';
 import { searchHistories } from '../../../analytics/timeline/searchHistories';
 import { scheduleSteps } from '../../../utils/steps';
@@ -39,16 +41,29 @@ export function useJournalSearch(histories: MetricHistory[]) {
     );
   }, [histories, query]);
 
+  const closeSearch = useCallback(() => {
+    setIsOpen(false);
+    setText('');
+    setQuery('');
+  }, []);
+
+  // Android's back button closes an open search before it leaves the tab.
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        closeSearch();
+        return isOpen;
+      });
+      return () => subscription.remove();
+    }, [isOpen, closeSearch]),
+  );
+
   return {
     isOpen,
     text,
     setText,
     result,
     isPending: text.trim() !== '' && text.trim() !== result?.query,
-    toggleSearch() {
-      setIsOpen(!isOpen);
-      setText('');
-      setQuery('');
-    },
+    toggleSearch: () => (isOpen ? closeSearch() : setIsOpen(true)),
   };
 }
