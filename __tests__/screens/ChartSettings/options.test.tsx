@@ -81,6 +81,13 @@ describe('Chart Settings options', () => {
     expect(screen.getByRole('radio', { name: 'None' })).toBeChecked();
   });
 
+  it('averages a rating when a saved frequency chart becomes a line', async () => {
+    const chart = { type: 'dayFrequency', aggregate: 'sum' } as const;
+    const { pressControl } = await renderChartSettings(chart, { metric: { kind: 'rating' } });
+    await pressControl('radio', 'Line');
+    expect(screen.getByRole('radio', { name: 'Average' })).toBeChecked();
+  });
+
   it('keeps a selected grouping when the type changes', async () => {
     const { pressControl } = await renderChartSettings({});
     await pressControl('radio', 'Month');

@@ -69,7 +69,7 @@ export const chartSettings = {
       reason: 'For Hours and Days charts',
     },
   },
-  comparison: { otherMeasurement: 'the other value', precedingRange: 'the range before' },
+  comparison: { otherMeasurement: 'the other value', precedingRange: 'the previous range' },
   visible: { title: 'Visible', hint: 'Turn off to hide it without deleting it' },
   delete: {
     label: 'Delete chart',

@@ -14,28 +14,25 @@ export function FiltersSection({ form, scroll }: ChartFormProps & { scroll: Filt
   const styles = useStyles();
   const { t } = useTranslation();
   const { draft, errors, measurement, updateDraft } = form;
-  const { createLayoutHandler, setFocusedRow } = scroll;
+  const { createLayoutHandler } = scroll;
   return (
     <View onLayout={createLayoutHandler('section')}>
       <Section title={t('chartSettings.filters.title')}>
         {measurement.kind !== 'event' && (
           <View onLayout={createLayoutHandler('bounds')}>
-            <ValueFilter form={form} onFocus={() => setFocusedRow('bounds')} />
+            <ValueFilter form={form} />
           </View>
         )}
-        <View onLayout={createLayoutHandler('note')}>
-          <TextField
-            icon="text-search"
-            label={t('chartSettings.filters.note')}
-            placeholder={t('chartSettings.filters.anyNote')}
-            autoCapitalize="none"
-            returnKeyType="done"
-            maxLength={MAX_NOTE_LENGTH}
-            value={draft.noteContains}
-            onFocus={() => setFocusedRow('note')}
-            onChangeText={noteContains => updateDraft({ noteContains })}
-          />
-        </View>
+        <TextField
+          icon="text-search"
+          label={t('chartSettings.filters.note')}
+          placeholder={t('chartSettings.filters.anyNote')}
+          autoCapitalize="none"
+          returnKeyType="done"
+          maxLength={MAX_NOTE_LENGTH}
+          value={draft.noteContains}
+          onChangeText={noteContains => updateDraft({ noteContains })}
+        />
         <View onLayout={createLayoutHandler('weekdays')} style={styles.weekdays}>
           <WeekdaySelector
             weekdays={draft.weekdays}

@@ -18,7 +18,7 @@ const BOUNDS_BY_ANSWER = {
 };
 
 /** The minimum and maximum of an entry's value, in the form that suits its kind. */
-export function ValueFilter({ form, onFocus }: ChartFormProps & { onFocus(): void }) {
+export function ValueFilter({ form }: ChartFormProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { bounds, errors, updateBounds } = form;
@@ -46,7 +46,6 @@ export function ValueFilter({ form, onFocus }: ChartFormProps & { onFocus(): voi
           autoCorrect={false}
           value={bounds[bound]}
           error={errors[bound]}
-          onFocus={onFocus}
           onChangeText={text => updateBounds({ [bound]: text })}
           style={styles.bound}
         />

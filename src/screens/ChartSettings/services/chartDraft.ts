@@ -1,4 +1,5 @@
 import round from 'lodash/round';
+import { findAggregateRestriction } from '../../../analytics/charts/availability';
 import { listWeekdays } from '../../../analytics/day';
 import type { Formatter } from '../../../i18n/formatter';
 import {
@@ -56,7 +57,10 @@ export function createChartDraft(
     type: options.type,
     range: options.range,
     grouping: options.grouping,
-    aggregate: options.aggregate,
+    // An aggregate that the type imposed must not carry over to another type.
+    aggregate: findAggregateRestriction(metric, options)
+      ? measurement.aggregate
+      : options.aggregate,
     valueField,
     binCount: options.binCount ?? BIN_COUNT.default,
     accumulate: options.accumulate,

@@ -3,7 +3,7 @@ import { createStyles } from '../../../hooks/useTheme';
 export const useStyles = createStyles(({ colors, spacing, radius, borderWidth }) => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   // Three chips share a row.
-  chipCell: { flexGrow: 1, minWidth: '30%' },
+  chipCell: { flexGrow: 1, minWidth: '31%' },
   chip: { justifyContent: 'center', paddingHorizontal: spacing.sm },
   weekdays: { gap: spacing.sm },
   bounds: { flexDirection: 'row', gap: spacing.sm },
