@@ -1,3 +1,6 @@
+import { getAxisRange } from '../../../src/analytics/charts/layout/dateTicks';
+import type { TimeAxis } from '../../../src/analytics/charts/plotModel';
+import { countDays } from '../../../src/analytics/day';
 import { assignRecentDates, buildChartData, listValues } from '../../../test/chartData';
 
 describe('line and bar data', () => {
@@ -35,6 +38,21 @@ describe('line and bar data', () => {
     );
     expect(listValues(plot.layers[1].points)).toEqual([1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 7]);
   });
+
+  it.each([
+    ['30d', 3, 7],
+    ['30d', 12, 12],
+    ['30d', 45, 30],
+    ['90d', 3, 22],
+    ['all', 3, 3],
+  ] as const)(
+    'for range %s and %d tracked days has an axis of %d days',
+    (range, trackedDayCount, expectedDayCount) => {
+      const history = { valuesByDate: assignRecentDates(new Array(trackedDayCount).fill(1)) };
+      const { plot } = buildChartData('time', { range }, history);
+      expect(countDays(getAxisRange(plot.xAxis as TimeAxis))).toBe(expectedDayCount);
+    },
+  );
 
   describe('goal line', () => {
     const metric = { goalValue: 20, goalPeriod: 'week', value2Kind: 'number' } as const;

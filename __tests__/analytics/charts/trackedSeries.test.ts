@@ -21,7 +21,7 @@ describe('computeTrackedSeries', () => {
     expect(listValues(buildSeries(valuesByDate).points)).toEqual([5, 0, 7]);
   });
 
-  it('keeps the whole range for the axis', () => {
+  it('keeps the whole range', () => {
     expect(countDays(buildSeries(valuesByDate).range)).toBe(30);
   });
 

@@ -48,6 +48,11 @@ describe('MetricChartList', () => {
     expect(screen.getByText('No entries in this range')).toBeOnTheScreen();
   });
 
+  it('names a tracking start that lies within the range', async () => {
+    await renderCharts([{ type: 'bar' }], { valuesByDate: { '2026-06-28': 5 } });
+    expect(screen.getByText('Tracked since 28 Jun')).toBeOnTheScreen();
+  });
+
   it('explains a pie with a negative total', async () => {
     await renderCharts([{ type: 'pie' }], { entries: [{ value1: -5 }] });
     expect(screen.getByText('A pie can’t show negative totals')).toBeOnTheScreen();

@@ -103,7 +103,7 @@ describe('chart headline', () => {
 
 describe('formatUnevenWeekdays', () => {
   it.each<[Partial<ChartOptions>, string | undefined]>([
-    [{ range: '30d' }, 'Mon–Tue came up 5 times, the other days 4'],
+    [{ range: '30d' }, 'This range has Mon–Tue 5 times, other days 4'],
     [{ range: '7d' }, undefined],
     [{ range: '1y' }, undefined],
     [{ range: '30d', aggregate: 'avg' }, undefined],

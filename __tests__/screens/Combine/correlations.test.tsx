@@ -33,7 +33,7 @@ describe('patterns', () => {
     ['Mood is higher on Running days', '4 against 3, over 60 days', [running, mood]],
     [
       'More Sleep goes with higher Mood',
-      '4 against 3 when Sleep is above 6h, over 60 days',
+      '4 when Sleep is above 6h, otherwise 3, over 60 days',
       [sleep, mood],
     ],
     [

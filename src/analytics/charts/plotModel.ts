@@ -1,6 +1,6 @@
 import type { Period } from '../../models/metric';
 import type { Calendar } from '../calendar';
-import type { DayRange } from '../day';
+import type { DayIndex, DayRange } from '../day';
 import type { ScatterPoint, Trend } from '../regression';
 import type { Quantity } from './quantity';
 
@@ -39,6 +39,8 @@ export interface TimeAxis {
   calendar: Calendar;
   range: DayRange;
   period?: Period;
+  /** The axis omits most of the days of range before it. Default: range.firstDay. */
+  trackingStartDay?: DayIndex;
 }
 
 /** x is a value of quantity. */

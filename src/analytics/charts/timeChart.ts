@@ -50,7 +50,7 @@ export function computeTimeChart(
   options: ChartOptions,
   series: Series,
 ): TimeChartData {
-  const { points, range } = series;
+  const { points, range, trackingStartDay } = series;
   const period = PERIODS.find(candidate => candidate === options.grouping);
   const goal = findComparableGoal(metric, options);
   const layers: PlotLayer<SeriesPoint>[] = [
@@ -65,7 +65,7 @@ export function computeTimeChart(
     period,
     goal,
     plot: {
-      xAxis: { type: 'time', calendar, range, period },
+      xAxis: { type: 'time', calendar, range, period, trackingStartDay },
       scales: [getQuantity(getMeasurement(metric, options.valueField), options)],
       layers,
       goalValue: goal?.value,

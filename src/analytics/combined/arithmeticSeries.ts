@@ -1,9 +1,13 @@
 import { getMeasurement } from '../../models/measurement';
 import { getTrackedRange } from '../charts/trackedSeries';
-import { findTrackingStartDay, type MetricHistory } from '../history';
+import type { MetricHistory } from '../history';
 import type { Series } from '../series';
 import { groupSamples, type SeriesPoint } from '../seriesGrouping';
-import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
+import {
+  findEarliestTrackingStartDay,
+  resolveCombinedRange,
+  type CombinedChartOptions,
+} from './combinedOptions';
 
 /** Adds sign * operand to each point. Both lists are sorted by key; a key must be in both. */
 function addPoints(points: SeriesPoint[], operands: SeriesPoint[], sign: number): SeriesPoint[] {
@@ -33,7 +37,7 @@ export function computeArithmeticSeries(
   { operation, grouping, range: dateRange }: CombinedChartOptions,
 ): Series {
   const range = resolveCombinedRange(histories, dateRange);
-  const trackingStartDay = Math.min(...histories.map(findTrackingStartDay));
+  const trackingStartDay = findEarliestTrackingStartDay(histories);
   const trackedRange = getTrackedRange(range, trackingStartDay);
   const sign = operation === 'difference' ? -1 : 1;
   const points = histories

@@ -43,12 +43,13 @@ function computeArithmeticChart(
   const [{ metric, calendar }] = histories;
   const { grouping: period, type: mark } = options;
   const series = computeArithmeticSeries(histories, options);
+  const { range, trackingStartDay } = series;
   return {
     type: 'time',
     series,
     period,
     plot: {
-      xAxis: { type: 'time', calendar, range: series.range, period },
+      xAxis: { type: 'time', calendar, range, period, trackingStartDay },
       scales: [getQuantity(getMeasurement(metric), { grouping: period, aggregate: 'sum' })],
       layers: [{ points: series.points, mark, scaleIndex: 0 }],
     },

@@ -1,8 +1,8 @@
 import type { CombineOperation } from '../../models/chartConfig';
 import type { DateRange } from '../../models/dateRange';
 import type { Period } from '../../models/metric';
-import type { DayRange } from '../day';
-import type { MetricHistory } from '../history';
+import type { DayIndex, DayRange } from '../day';
+import { findTrackingStartDay, type MetricHistory } from '../history';
 import { resolveRange } from '../ranges';
 
 export const SERIES_CHART_TYPES = ['line', 'bar'] as const;
@@ -19,4 +19,8 @@ export function resolveCombinedRange(histories: MetricHistory[], dateRange: Date
   return histories
     .map(history => resolveRange(history, dateRange))
     .reduce((earliest, range) => (range.firstDay < earliest.firstDay ? range : earliest));
+}
+
+export function findEarliestTrackingStartDay(histories: MetricHistory[]): DayIndex {
+  return Math.min(...histories.map(findTrackingStartDay));
 }

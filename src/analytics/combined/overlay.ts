@@ -8,7 +8,11 @@ import type { MetricHistory } from '../history';
 import { toCustomRange } from '../ranges';
 import type { SeriesPoint } from '../seriesGrouping';
 import { getUnitKey } from './availability';
-import { resolveCombinedRange, type CombinedChartOptions } from './combinedOptions';
+import {
+  findEarliestTrackingStartDay,
+  resolveCombinedRange,
+  type CombinedChartOptions,
+} from './combinedOptions';
 
 /**
  * Returns one layer for each metric, from its tracking start. Each unit has one scale; above
@@ -27,7 +31,13 @@ export function computeOverlay(
   const scaleMetrics = sharesScales ? unitMetrics : metrics;
 
   return {
-    xAxis: { type: 'time', calendar: histories[0].calendar, range, period: grouping },
+    xAxis: {
+      type: 'time',
+      calendar: histories[0].calendar,
+      range,
+      period: grouping,
+      trackingStartDay: findEarliestTrackingStartDay(histories),
+    },
     scales: scaleMetrics.map(metric => getQuantity(getMeasurement(metric), { grouping })),
     layers: histories.map((history, index) => {
       const { aggregate } = getMeasurement(history.metric);

@@ -17,7 +17,11 @@ export function ChartLegend({ items }: { items: LegendItem[] }) {
     <View style={styles.legend}>
       {items.map(({ label, color, symbol }, index) => (
         <View key={index} style={styles.item}>
-          {color !== undefined && <LegendSymbol color={color} symbol={symbol} />}
+          {color !== undefined && (
+            <View>
+              <LegendSymbol color={color} symbol={symbol} />
+            </View>
+          )}
           <Typography
             variant="controlSmall"
             weight="regular"

@@ -119,7 +119,7 @@ export const combine = {
     figures: {
       occurrence: '{{high}} against {{low}}, over {{dayCount}}',
       amount:
-        '{{high}} against {{low}} when {{predictor}} is above {{threshold}}, over {{dayCount}}',
+        '{{high}} when {{predictor}} is above {{threshold}}, otherwise {{low}}, over {{dayCount}}',
     },
   },
 };

@@ -63,6 +63,11 @@ describe('computeSeriesLayout', () => {
     expect(shapes).toMatchObject({ dotsPath: expect.stringMatching(/^M[^M]+$/) });
   });
 
+  it('has round ticks on an axis that does not include 0', () => {
+    const { frame } = computeLayout([buildLayer([101.8, 102.6], { mark: 'line' })]);
+    expect(listTexts(frame.yLabels)).toEqual(['101.5', '102.0', '102.5', '103.0']);
+  });
+
   it('labels every sixth hour from hour 3', () => {
     const { plot } = buildChartData('cycle', { type: 'hours' }, { entries: [{ value1: 1 }] });
     const { frame } = computeSeriesLayout(plot, viewport);

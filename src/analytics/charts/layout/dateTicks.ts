@@ -15,6 +15,8 @@ interface TickInterval {
 
 const MONTHS_PER_YEAR = 12;
 const MAX_DAY_COUNTS: Record<Period, number> = { day: 1, week: DAYS_PER_WEEK, month: 31 };
+const MAX_ZOOM_FACTOR = 4;
+const MIN_PERIOD_COUNT = 7;
 const YEAR_STEPS = [1, 2, 5, 10, 20, 50, 100, 500];
 
 function listIntervals(unit: Period, unitCounts: number[], format: AxisDayFormat): TickInterval[] {
@@ -45,11 +47,18 @@ export function getMonthStart(monthIndex: number): DayIndex {
   return new Date(0).setUTCFullYear(0, monthIndex) / MS_PER_DAY;
 }
 
-/** Extends the axis's range to whole periods. */
-export function getAxisRange({ calendar, range: dayRange, period = 'day' }: TimeAxis): DayRange {
+/** Zooms in on the tracked days, so that they are not crowded at the end. Covers whole periods. */
+export function getAxisRange(axis: TimeAxis): DayRange {
+  const { firstDay, lastDay } = axis.range;
+  const { calendar, period = 'day', trackingStartDay = firstDay } = axis;
+  const minDayCount = Math.max(
+    Math.floor(countDays(axis.range) / MAX_ZOOM_FACTOR),
+    MIN_PERIOD_COUNT * MAX_DAY_COUNTS[period],
+  );
+  const zoomedFirstDay = Math.min(trackingStartDay, lastDay - minDayCount + 1);
   return {
-    firstDay: getPeriodRange(calendar, period, dayRange.firstDay).firstDay,
-    lastDay: getPeriodRange(calendar, period, dayRange.lastDay).lastDay,
+    firstDay: getPeriodRange(calendar, period, Math.max(firstDay, zoomedFirstDay)).firstDay,
+    lastDay: getPeriodRange(calendar, period, lastDay).lastDay,
   };
 }
 

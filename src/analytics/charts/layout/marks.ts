@@ -57,8 +57,6 @@ const MAX_BAR_RADIUS = 4;
 const MIN_ROUNDED_BAR_WIDTH = 3;
 const DOT_RADIUS = 4.25;
 const MIN_DOT_SPACING = 14;
-/** A line of so few points has dots at a smaller spacing, because each point is a large part of it. */
-const SHORT_LINE = { maxPointCount: 7, minDotSpacing: 7 };
 const MIN_REGULAR_LINE_SPACING = 2.5;
 
 function buildBarPath(
@@ -122,10 +120,8 @@ export function computeLineLayout<Point extends PlotPoint>(
   }));
   const lastMark = marks[marks.length - 1];
   const spacing = marks.length > 1 ? (lastMark.x - marks[0].x) / (marks.length - 1) : Infinity;
-  const minDotSpacing =
-    marks.length <= SHORT_LINE.maxPointCount ? SHORT_LINE.minDotSpacing : MIN_DOT_SPACING;
   const dots = marks.filter(
-    mark => hasDots && (spacing >= minDotSpacing || mark === lastMark || mark.point.isPartial),
+    mark => hasDots && (spacing >= MIN_DOT_SPACING || mark === lastMark || mark.point.isPartial),
   );
   const [partialDots, wholeDots] = partition(dots, mark => mark.point.isPartial);
   // scaleY clamps, so the area ends at the edge of an axis that does not include 0.

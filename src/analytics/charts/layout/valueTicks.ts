@@ -14,7 +14,9 @@ export interface ValueTicks extends Extent {
 
 const MAX_TICK_COUNT = 4;
 const PREFERRED_MIN_TICK_COUNT = 3;
-const STEP_MULTIPLIERS = [1, 2, 3, 4, 5];
+const STEP_MULTIPLIERS = [1, 2, 5];
+/** Steps of 3 and 4 give round ticks only when they are counted from a tick at 0. */
+const ZERO_BASED_STEP_MULTIPLIERS = [1, 2, 3, 4, 5];
 const SEXAGESIMAL_STEPS = [1, 2, 5, 10, 15, 20, 30];
 const RATING_TICKS = [MIN_RATING, (MIN_RATING + MAX_RATING) / 2, MAX_RATING];
 
@@ -113,7 +115,9 @@ export function computeValueTicks(
   }
 
   const extent = normalizeExtent(dataExtent, quantity);
-  const candidates = listTickSteps(extent, quantity)
+  const includesZero = extent.min <= 0 && extent.max >= 0;
+  const multipliers = includesZero ? ZERO_BASED_STEP_MULTIPLIERS : STEP_MULTIPLIERS;
+  const candidates = listTickSteps(extent, quantity, multipliers)
     .map(step => {
       const firstIndex = Math.floor(extent.min / step + STEP_TOLERANCE);
       const lastIndex = Math.max(firstIndex + 1, Math.ceil(extent.max / step - STEP_TOLERANCE));

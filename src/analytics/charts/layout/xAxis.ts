@@ -7,7 +7,6 @@ import { listInnerTicks, listTickSteps, normalizeExtent } from './valueTicks';
 import { estimateTextWidth, type Scale, type Viewport } from './viewport';
 import { findFittingTicks, fitTicks, LABEL_GAPS, MAX_X_TICK_COUNT, type XTick } from './xTicks';
 
-const VALUE_STEP_MULTIPLIERS = [1, 2, 5];
 const CATEGORY_STRIDES = [1, 2, 3];
 const HOUR_STRIDES = [6, 12];
 /** A label at hour 0 would extend past the plot's left edge. */
@@ -44,7 +43,7 @@ function truncateLabel(text: string, maxWidth: number, fontSize: number): string
 
 function computeValueAxisTicks(axis: ValueAxis, scaleX: Scale, viewport: Viewport): XTick[] {
   const domain = getXDomain(axis);
-  const steps = listTickSteps(domain, axis.quantity, VALUE_STEP_MULTIPLIERS).filter(
+  const steps = listTickSteps(domain, axis.quantity).filter(
     step => (domain.max - domain.min) / step < MAX_X_TICK_COUNT,
   );
   return findFittingTicks(steps, step => {

@@ -1,9 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import type { Viewport } from '../../../analytics/charts/layout/viewport';
+import { useFontScale } from '../../../hooks/useFontScale';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../hooks/useTheme';
-import { maxFontScales, textVariants } from '../../../theme';
+import { textVariants } from '../../../theme';
 import { createAxisFormatter } from '../text/axisFormatter';
 
 export const DEFAULT_PLOT_HEIGHT = 172;
@@ -14,14 +15,15 @@ export const DEFAULT_PLOT_HEIGHT = 172;
  */
 export function useViewport(height = DEFAULT_PLOT_HEIGHT, margin = 0) {
   const { spacing, borderWidth } = useTheme();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const { width: windowWidth } = useWindowDimensions();
+  const fontScale = useFontScale('controlSmall');
   const formatter = useFormatter();
   const [measurement, setMeasurement] = useState<{ width: number; windowWidth: number }>();
 
   const cardInset = 2 * spacing.lg + borderWidth;
   const estimatedWidth = Math.floor(windowWidth - 2 * (cardInset - margin));
   const width = measurement?.windowWidth === windowWidth ? measurement.width : estimatedWidth;
-  const fontSize = textVariants.caption.fontSize * Math.min(fontScale, maxFontScales.controlSmall);
+  const fontSize = textVariants.caption.fontSize * fontScale;
   const viewport = useMemo<Viewport>(
     () => ({ width, height, fontSize, formatter: createAxisFormatter(formatter) }),
     [width, height, fontSize, formatter],

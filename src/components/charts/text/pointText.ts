@@ -1,5 +1,6 @@
 import { getTimestampDay } from '../../../analytics/calendar';
 import type { Quantity } from '../../../analytics/charts/quantity';
+import type { DayIndex } from '../../../analytics/day';
 import type { SeriesPoint } from '../../../analytics/seriesGrouping';
 import { isNearlyEqual } from '../../../analytics/tolerance';
 import type { ValueParts } from '../../../i18n/valueFormatter';
@@ -9,6 +10,17 @@ import type { ChartContext } from './chartContext';
 import { formatExactParts, formatQuantityParts } from './quantityText';
 
 type DateContext = Pick<ChartContext, 'formatter' | 'calendar'>;
+
+/** An older date is ambiguous without its year. */
+const MAX_DATE_AGE_DAYS = 300;
+
+/** Returns "7 Jan" for a recent day, and otherwise "Jan 2026". */
+export function formatStartDate({ formatter, calendar }: DateContext, day: DayIndex): string {
+  return formatter.formatDay(
+    day,
+    calendar.today - day > MAX_DATE_AGE_DAYS ? 'monthYear' : 'dayMonth',
+  );
+}
 
 export function formatEntryLabel({ formatter, calendar }: DateContext, entry: Entry): string {
   const day = getTimestampDay(calendar, entry.timestamp);

@@ -7,7 +7,7 @@ import type { ValueParts } from '../../../i18n/valueFormatter';
 import { getMeasurement } from '../../../models/measurement';
 import type { Period } from '../../../models/metric';
 import type { ChartContext, ChartText, Readout } from './chartContext';
-import { addSign, formatPointLabel, formatPointValue } from './pointText';
+import { addSign, formatPointLabel, formatPointValue, formatStartDate } from './pointText';
 import {
   appendCaption,
   formatAverageParts,
@@ -15,9 +15,6 @@ import {
   formatQuantityParts,
 } from './quantityText';
 import { formatSummary } from './summaryText';
-
-/** An older date is ambiguous without its year. */
-const MAX_DATE_AGE_DAYS = 300;
 
 /** A line of a level, such as weight, leads with its latest value instead of its average. */
 function isLevelChart({ metric, options }: ChartContext): boolean {
@@ -27,9 +24,10 @@ function isLevelChart({ metric, options }: ChartContext): boolean {
 }
 
 function formatChangeCaption(
-  { formatter, calendar }: ChartContext,
+  context: ChartContext,
   { series, period, plot }: TimeChartData,
 ): string {
+  const { formatter } = context;
   const { points } = series;
   const change = points[points.length - 1].value - points[0].value;
   if (isNearlyEqual(change, 0)) {
@@ -37,8 +35,10 @@ function formatChangeCaption(
   }
   const amount = formatQuantityParts(formatter, Math.abs(change), plot.scales[0]).figure;
   const firstDay = points[0].key;
-  const namesMonth = period === 'month' || calendar.today - firstDay > MAX_DATE_AGE_DAYS;
-  const date = formatter.formatDay(firstDay, namesMonth ? 'monthYear' : 'dayMonth');
+  const date =
+    period === 'month'
+      ? formatter.formatDay(firstDay, 'monthYear')
+      : formatStartDate(context, firstDay);
   return i18n.t(change > 0 ? 'charts.headline.up' : 'charts.headline.down', { amount, date });
 }
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { MOVING_AVERAGE_WINDOW, type TimeChartData } from '../../../analytics/charts/timeChart';
 import { useTheme } from '../../../hooks/useTheme';
 import type { LegendItem } from '../ChartLegend';
-import { listPartialLegendItems } from '../partialLegend';
 import { formatQuantity } from '../text/quantityText';
 import { buildTimeChartText } from '../text/timeChartText';
+import { listTimeAxisLegendItems } from '../timeAxisLegend';
 import type { ChartProps } from './chartProps';
 import { SeriesChart } from './SeriesChart';
 
@@ -27,7 +27,7 @@ export function TimeChart({ data, context, ...chartProps }: ChartProps<TimeChart
     const label = t('charts.legend.movingAverage', { count: MOVING_AVERAGE_WINDOW });
     legendItems.push({ label, color: colors.text, symbol: 'line' });
   }
-  legendItems.push(...listPartialLegendItems(plot, metric.colour));
+  legendItems.push(...listTimeAxisLegendItems(context, plot, metric.colour));
 
   return (
     <SeriesChart

@@ -8,9 +8,9 @@ import { ChartCard, type CardAppearance } from '../../../components/charts/Chart
 import { ChartLegend } from '../../../components/charts/ChartLegend';
 import { useSelection } from '../../../components/charts/hooks/useSelection';
 import { NEUTRAL_COLOR } from '../../../components/charts/palette';
-import { listPartialLegendItems } from '../../../components/charts/partialLegend';
 import { SeriesPlot } from '../../../components/charts/SeriesPlot';
 import type { ChartContext } from '../../../components/charts/text/chartContext';
+import { listTimeAxisLegendItems } from '../../../components/charts/timeAxisLegend';
 import { Figure } from '../../../components/Figure';
 import { joinValueParts } from '../../../i18n/valueFormatter';
 import type { Metric } from '../../../models/metric';
@@ -36,7 +36,7 @@ export function OverlayChart({ card, context, plot, metrics }: OverlayChartProps
   const [selectedPoint, setSelectedPoint] = useSelection<SeriesPoint>(plot);
   const colours = assignSeriesColours(metrics);
 
-  const legendItems = listPartialLegendItems(plot, NEUTRAL_COLOR);
+  const legendItems = listTimeAxisLegendItems(context, plot, NEUTRAL_COLOR);
   if (plot.scales.length > MAX_LABELLED_AXIS_COUNT) {
     legendItems.push({ label: t('combine.overlay.ownScales') });
   }
@@ -55,7 +55,14 @@ export function OverlayChart({ card, context, plot, metrics }: OverlayChartProps
         aria-label={`${label}, ${joinValueParts(value)}`}
         style={styles.figure}
       >
-        <Figure {...value} numberOfLines={1} adjustsFontSizeToFit />
+        {/* Stays in the layout under the readout, so the plot never moves under a finger. */}
+        <Figure
+          {...text.formatLayerValue(index)}
+          style={[styles.headline, selectedPoint && styles.hidden]}
+        />
+        {selectedPoint && (
+          <Figure {...value} numberOfLines={1} adjustsFontSizeToFit style={styles.readout} />
+        )}
         <ChartLegend items={[{ label, color: colours[index] }]} />
       </View>
     );
