@@ -14,6 +14,8 @@ describe('formatValue', () => {
     [{ kind: 'number' }, 1.2345, '1.2345'],
     [{ kind: 'number', unit: '€' }, 42.8, '42.80 €'],
     [{ kind: 'number', unit: '€' }, 40, '40 €'],
+    [{ kind: 'number', unit: '$' }, 12.5, '$12.50'],
+    [{ kind: 'number', unit: '£' }, -1500, '-£1,500'],
     [{ kind: 'duration' }, 27600, '7h 40m'],
     [{ kind: 'rating' }, 4, '4 / 5'],
     [{ kind: 'boolean' }, 0, 'No'],

@@ -17,6 +17,8 @@ test('metric editor: new metric', async ({ page }) => {
   await openApp(page);
   await pressButton(page, 'Create metric');
   await captureScreen(page, 'metricEditor-new');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Spending');
+  await captureScreen(page, 'metricEditor-suggestedPreset');
   await pressButton(page, 'Change icon');
   await captureScreen(page, 'metricEditor-icons');
 });

@@ -82,6 +82,6 @@ test('metric list with an overdue sync', async ({ page }) => {
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Metrics' }).click();
   await page.clock.fastForward(8 * MS_PER_DAY);
-  await page.getByText('Some changes aren’t backed up').waitFor();
+  await page.getByText('Time to sync').waitFor();
   await captureScreen(page, 'metricList-syncOverdue');
 });

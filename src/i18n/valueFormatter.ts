@@ -4,6 +4,7 @@ import { MAX_RATING } from '../models/limits';
 import {
   getEntryValue,
   getMeasurement,
+  isCountKind,
   type Measurement,
   type MeasurementFields,
 } from '../models/measurement';
@@ -14,6 +15,8 @@ import { i18n } from './i18n';
 import { getFractionDigits, type NumberFormatter } from './numberFormatter';
 
 const CURRENCY_PATTERN = /^[€$£]$/;
+/** These symbols precede the digits, so they are part of the figure. */
+const PREFIX_CURRENCY_PATTERN = /^[$£]$/;
 const CURRENCY_FRACTION_DIGITS = 2;
 const ENTRY_SIGNIFICANT_DIGITS = 12;
 const EXACT_AVERAGE_FRACTION_DIGITS = 2;
@@ -58,14 +61,17 @@ export function formatValue2Name({ value2Name }: Pick<Metric, 'value2Name'>): st
 export function createValueFormatter({ formatNumber }: NumberFormatter) {
   function formatNumberParts(value: number, unit?: string, maxFractionDigits?: number): ValueParts {
     const hasCents = CURRENCY_PATTERN.test(unit ?? '') && !Number.isInteger(round(value, 6));
-    if (!hasCents) {
-      return {
-        figure: formatNumber(value, maxFractionDigits),
-        unit: unit && formatUnit(unit, value),
-      };
+    const figure = hasCents
+      ? formatNumber(
+          value,
+          Math.max(maxFractionDigits ?? 0, CURRENCY_FRACTION_DIGITS),
+          CURRENCY_FRACTION_DIGITS,
+        )
+      : formatNumber(value, maxFractionDigits);
+    if (unit && PREFIX_CURRENCY_PATTERN.test(unit)) {
+      return { figure: figure.replace(/^-?/, sign => sign + unit) };
     }
-    const fractionDigits = Math.max(maxFractionDigits ?? 0, CURRENCY_FRACTION_DIGITS);
-    return { figure: formatNumber(value, fractionDigits, CURRENCY_FRACTION_DIGITS), unit };
+    return { figure, unit: unit && formatUnit(unit, value) };
   }
 
   /** Formats a total, average or goal. For boolean and event kinds, that is a count. */
@@ -116,7 +122,7 @@ export function createValueFormatter({ formatNumber }: NumberFormatter) {
     const second = getMeasurement(metric, 2);
     const secondParts = formatValueParts(entry.value2, second);
     if (first.kind === 'number' && second.kind === 'number' && first.unit === second.unit) {
-      return { figure: `${firstParts.figure} / ${secondParts.figure}`, unit: first.unit };
+      return { figure: `${firstParts.figure} / ${secondParts.figure}`, unit: secondParts.unit };
     }
     return {
       ...firstParts,
@@ -140,9 +146,8 @@ export function createValueFormatter({ formatNumber }: NumberFormatter) {
     if (direction === 'atMost' && value === 0) {
       return i18n.t(`common.goal.none.${period}`);
     }
-    const isCount = measurement.kind === 'boolean' || measurement.kind === 'event';
     return i18n.t(`common.goal.total.${direction}`, {
-      amount: isCount && value === 1 ? i18n.t('common.once') : amount,
+      amount: isCountKind(measurement.kind) && value === 1 ? i18n.t('common.once') : amount,
       period: i18n.t(`common.perPeriod.${period}`),
     });
   }

@@ -44,3 +44,8 @@ export function getEntryValue(entry: Entry, measurement: Measurement): number | 
   }
   return measurement.kind === 'event' ? 1 : entry.value1;
 }
+
+/** True when a total of kind is a number of occurrences. */
+export function isCountKind(kind: MetricKind): boolean {
+  return kind === 'boolean' || kind === 'event';
+}

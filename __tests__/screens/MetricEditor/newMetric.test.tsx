@@ -10,7 +10,9 @@ describe('fields of a new metric', () => {
     const editor = await openMetricEditor();
     replaceText('Name', ' Tea ');
     replaceText('Unit', ' cups ');
-    expect(await editor.saveMetric()).toMatchObject([{ name: 'Tea', kind: 'number', unit: 'cups' }]);
+    expect(await editor.saveMetric()).toMatchObject([
+      { name: 'Tea', kind: 'number', unit: 'cups' },
+    ]);
   });
 
   it('requires a name', async () => {
@@ -74,6 +76,15 @@ describe('fields of a new metric', () => {
     await editor.selectOption('Your own');
     replaceText('Category name', text);
     expect(await editor.saveMetric()).toMatchObject([{ category }]);
+  });
+
+  it('applies the preset that the typed name matches', async () => {
+    const editor = await openMetricEditor();
+    replaceText('Name', 'sleep ');
+    await editor.pressButton(/Use the Sleep preset/);
+    expect(await editor.saveMetric()).toMatchObject([
+      { name: 'Sleep', kind: 'duration', presetId: 'sleep' },
+    ]);
   });
 
   it('suggests the aggregate of a preset with the same name', async () => {

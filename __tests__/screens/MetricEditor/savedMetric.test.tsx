@@ -43,6 +43,11 @@ describe('editing a saved metric', () => {
     expect(await editor.saveMetric()).toMatchObject([{ aggregate: 'sum' }]);
   });
 
+  it('does not suggest a preset', async () => {
+    await openSavedMetric({ name: 'Weight' });
+    expect(screen.queryByText('Use the Weight preset')).not.toBeOnTheScreen();
+  });
+
   it('does not add the default goal to a yes/no metric', async () => {
     const editor = await openSavedMetric({ kind: 'boolean' });
     const [metric] = await editor.saveMetric();

@@ -53,6 +53,15 @@ describe('metric card', () => {
     },
   );
 
+  it('shows the overrun of a yes/no metric as a count', async () => {
+    await renderCard(
+      { kind: 'boolean', goalValue: 0, goalDirection: 'atMost' },
+      { '2026-06-30': 1 },
+    );
+
+    expect(screen.getByText('1 too many')).toBeOnTheScreen();
+  });
+
   it('hides the streak once an atMost goal is exceeded', async () => {
     await renderCard(
       { goalValue: 100, goalDirection: 'atMost' },

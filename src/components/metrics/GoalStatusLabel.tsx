@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { GoalProgress } from '../../analytics/goals';
 import { useFormatter } from '../../hooks/useFormatter';
-import { getMeasurement } from '../../models/measurement';
+import { getMeasurement, isCountKind } from '../../models/measurement';
 import type { Metric } from '../../models/metric';
 import { IconLabel } from '../IconLabel';
 
@@ -13,14 +13,16 @@ interface GoalStatusLabelProps {
 /** Shows "Done", "On track" or the overrun, and nothing while the goal is pending. */
 export function GoalStatusLabel({ metric, progress: { status, overrun } }: GoalStatusLabelProps) {
   const { t } = useTranslation();
-  const { formatAmount } = useFormatter();
+  const { formatAmount, formatNumber } = useFormatter();
   if (status === 'pending') {
     return null;
   }
   if (status === 'exceeded') {
     return (
       <IconLabel icon="arrow-up" color="error">
-        {t('metrics.overrun', { amount: formatAmount(overrun, getMeasurement(metric)) })}
+        {isCountKind(metric.kind)
+          ? t('metrics.countOverrun', { amount: formatNumber(overrun) })
+          : t('metrics.overrun', { amount: formatAmount(overrun, getMeasurement(metric)) })}
       </IconLabel>
     );
   }

@@ -4,6 +4,7 @@ export const metricEditor = {
   name: 'Name',
   namePlaceholder: 'Water, mood, steps…',
   duplicateName: 'You already have a metric with this name.',
+  preset: { apply: 'Use the {{name}} preset', hint: 'Fills in the rest for you' },
   appearance: 'Icon and colour',
   icon: {
     change: 'Change',

@@ -36,8 +36,8 @@ export const metricList = {
   quickLoggedEvent: 'Logged {{name}}',
   options: 'Options',
   unsynced: {
-    title: 'Some changes aren’t backed up',
-    subtitle: 'The oldest is over a week old. Sync to keep them safe.',
+    title: 'Time to sync',
+    subtitle: 'Changes from over a week ago aren’t backed up yet',
   },
   archived: {
     title: 'Archived metrics',

@@ -16,5 +16,6 @@ export const metrics = {
   deleteConfirm: 'Delete metric',
   streak: 'Streak of {{length}}',
   goalStatus: { met: 'Done', onTrack: 'On track' },
+  countOverrun: '{{amount}} too many',
   overrun: '{{amount}} over',
 };

@@ -22,6 +22,11 @@ export function findPreset(id: string | undefined): Preset | undefined {
   return PRESETS.find(preset => preset.id === id);
 }
 
+export function findPresetByName(name: string): Preset | undefined {
+  const normalizedName = normalizeSearchText(name);
+  return PRESETS.find(preset => normalizeSearchText(preset.name) === normalizedName);
+}
+
 function findAggregate(field: 'name' | 'unit', text = ''): Aggregate | undefined {
   const normalizedText = normalizeSearchText(text);
   if (normalizedText === '') {

@@ -46,7 +46,7 @@ export function ValueInputGroup({ viewModel, valueKey, maxFontSize, style }: Val
 
   function describeInputs(): InputDescription[] {
     if (measurement.kind !== 'duration') {
-      const { unit } = formatAmountParts(0, measurement);
+      const { unit = measurement.unit } = formatAmountParts(0, measurement);
       const placeholder = measurement.kind === 'rating' ? '–' : undefined;
       return [{ part: 'number', label: name, unit, placeholder }];
     }

@@ -8,7 +8,7 @@ import type { Formatter } from '../../../i18n/formatter';
 import { i18n } from '../../../i18n/i18n';
 import { joinValueParts, roundAverage } from '../../../i18n/valueFormatter';
 import type { Entry } from '../../../models/entry';
-import { getMeasurement, type Measurement } from '../../../models/measurement';
+import { getMeasurement, isCountKind, type Measurement } from '../../../models/measurement';
 import { getGoal, type Goal, type Metric } from '../../../models/metric';
 
 export interface ValueHint {
@@ -38,7 +38,7 @@ function getHintType(
   if (goal.direction === 'atMost') {
     return isSatisfied ? 'total' : 'exceeded';
   }
-  if (isSatisfied && (kind === 'boolean' || kind === 'event')) {
+  if (isSatisfied && isCountKind(kind)) {
     return satisfiesGoal(previousTotal.sum, goal) ? 'countAlreadyMet' : 'countMet';
   }
   return isSatisfied && isOnlyEntry ? 'met' : 'total';

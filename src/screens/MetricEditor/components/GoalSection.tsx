@@ -6,7 +6,7 @@ import { Section } from '../../../components/Section';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { getMeasurement } from '../../../models/measurement';
+import { getMeasurement, isCountKind } from '../../../models/measurement';
 import { getGoal, GOAL_DIRECTIONS, PERIODS } from '../../../models/metric';
 import { useStyles } from '../styles/GoalSection.styles';
 import type { MetricFormProps } from '../viewmodel/useMetricForm';
@@ -18,8 +18,8 @@ export function GoalSection({ form }: MetricFormProps) {
   const { formatGoal } = useFormatter();
   const { fields, goalDraft, updateGoal } = form;
   const goal = getGoal(fields);
-  const isCount = fields.kind === 'event' || fields.kind === 'boolean';
-  const hasQuitHint = isCount && fields.goalDirection === 'atMost' && fields.goalValue !== 0;
+  const hasQuitHint =
+    isCountKind(fields.kind) && fields.goalDirection === 'atMost' && fields.goalValue !== 0;
   return (
     <Section title={t('metricEditor.goal.title')}>
       <ListGroup>

@@ -11,7 +11,7 @@ import type { MetricFormProps } from '../viewmodel/useMetricForm';
 export function GoalNumberField({ form }: MetricFormProps) {
   const { t } = useTranslation();
   const { formatAmountParts } = useFormatter();
-  const { kind, goalValue = 0 } = form.fields;
+  const { kind, unit, goalValue = 0 } = form.fields;
   const { text } = form.goalDraft;
   const changeText = (number: string) => form.updateGoal({ text: { ...text, number } });
   return (
@@ -21,7 +21,7 @@ export function GoalNumberField({ form }: MetricFormProps) {
       ref={form.registerInput('goalValue')}
       label={t('metricEditor.goal.value')}
       inputMode={kind === 'number' || kind === 'rating' ? 'decimal' : 'numeric'}
-      suffix={formatAmountParts(goalValue, form.fields).unit}
+      suffix={formatAmountParts(goalValue, form.fields).unit ?? unit}
       error={form.errors.goalValue}
       value={text.number}
       onChangeText={changeText}

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { HelperText } from '../../../components/HelperText';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { MetricBadge } from '../../../components/MetricBadge';
 import { Section } from '../../../components/Section';
 import { TextField } from '../../../components/TextField';
 import { MAX_NAME_LENGTH } from '../../../models/limits';
@@ -8,6 +12,7 @@ import type { MetricFormProps } from '../viewmodel/useMetricForm';
 
 export function NameSection({ form }: MetricFormProps) {
   const { t } = useTranslation();
+  const preset = form.suggestedPreset;
   return (
     <Section title={t('metricEditor.name')}>
       <TextField
@@ -23,6 +28,20 @@ export function NameSection({ form }: MetricFormProps) {
         onChangeText={name => form.updateDraft({ name })}
       />
       {form.hasDuplicateName && <HelperText text={t('metricEditor.duplicateName')} />}
+      {preset && (
+        <ListGroup>
+          <ListRow
+            hasChevron
+            leading={<MetricBadge metric={preset} />}
+            title={t('metricEditor.preset.apply', { name: preset.name })}
+            subtitle={t('metricEditor.preset.hint')}
+            onPress={() => {
+              Keyboard.dismiss();
+              form.applyPreset(preset.id);
+            }}
+          />
+        </ListGroup>
+      )}
     </Section>
   );
 }

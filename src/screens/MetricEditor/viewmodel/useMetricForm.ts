@@ -6,6 +6,7 @@ import type { TextInput } from 'react-native';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { isValidValue1 } from '../../../models/entrySchema';
 import { CATEGORIES, getGoal } from '../../../models/metric';
+import { findPresetByName } from '../../../models/presets/catalog';
 import type { RootStackParamList } from '../../../navigation/routes';
 import { useAppSelector } from '../../../store/hooks';
 import { selectEntries } from '../../../store/selectors/entrySelectors';
@@ -60,6 +61,13 @@ export function useMetricForm({ metricId = '', ...prefill }: RootStackParamList[
     hasDuplicateName: metrics.some(
       ({ id, name }) => id !== metricId && name.toLowerCase() === fields.name.toLowerCase(),
     ),
+    suggestedPreset: savedMetric || draft.presetId ? undefined : findPresetByName(draft.name),
+    applyPreset(presetId: string) {
+      setDraft({
+        ...createNewMetricDraft({ presetId }, metrics, formatter),
+        reminders: draft.reminders,
+      });
+    },
     updateDraft,
     updateGoal(changes: Partial<GoalDraft>) {
       updateDraft({

@@ -23,7 +23,8 @@ interface SparklineProps {
 
 export function Sparkline({ metric, values }: SparklineProps) {
   const isLine =
-    getMeasurement(metric).aggregate === 'avg' && values.some(value => value !== undefined);
+    getMeasurement(metric).aggregate === 'avg' &&
+    values.filter(value => value !== undefined).length > 1;
   const Marks = isLine ? SparklineCurve : SparklineBars;
   return (
     <Svg aria-hidden width={(values.length - 1) * SLOT_WIDTH + BAR_WIDTH} height={HEIGHT}>
