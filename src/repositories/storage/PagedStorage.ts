@@ -17,8 +17,9 @@ import {
   type Root,
 } from './storageFormat';
 
-// AsyncStorage binds one SQL variable for each key, and Android 11 allows 999.
-const KEYS_PER_BATCH = 50;
+// AsyncStorage binds one SQL variable for each key, and Android 11 allows 999. A batch of pages is
+// also parsed in one task.
+const KEYS_PER_BATCH = 20;
 const RECORDS_PER_SERIALIZATION_STEP = 5000;
 
 export interface StoredState {
