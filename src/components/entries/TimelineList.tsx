@@ -21,6 +21,8 @@ import { getItemKey, getItemType, listTimelineItems, type TimelineItem } from '.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 100 };
 /** In list heights. */
 const END_REACHED_THRESHOLD = 2;
+/** In points. Swipeable rows are slow to mount, so few are drawn outside the viewport. */
+const DRAW_DISTANCE = 250;
 
 interface TimelineListProps extends EntryRowOptions {
   sections: DaySection[];
@@ -93,6 +95,7 @@ export function TimelineList({
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

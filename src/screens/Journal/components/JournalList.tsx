@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { includeDay } from '../../../analytics/timeline/daySections';
 import { TimelineList } from '../../../components/entries/TimelineList';
 import { useCalendar } from '../../../hooks/useCalendar';
@@ -21,6 +21,14 @@ export function JournalList({ viewModel }: JournalProps) {
     () => (searchResult ? timeline.sections : includeDay(timeline.sections, lastDay ?? today)),
     [searchResult, timeline.sections, lastDay, today],
   );
+
+  // The list mounts in a task of its own, after the header and the week strip.
+  const [showsList, setShowsList] = useState(false);
+  useEffect(() => setShowsList(true), []);
+  if (!showsList) {
+    return null;
+  }
+
   return (
     <TimelineList
       showsMetric
