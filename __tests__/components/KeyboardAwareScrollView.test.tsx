@@ -65,6 +65,24 @@ describe('KeyboardAwareScrollView', () => {
     expect(scrollTo).toHaveBeenLastCalledWith({ y: 500, animated: true });
   });
 
+  it('does not scroll back when other content grows', () => {
+    renderFocusedField();
+
+    fireScrollViewEvent('scroll', { nativeEvent: { contentOffset: { y: 900 } } });
+    fireScrollViewEvent('contentSizeChange', 320, 2000);
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+
+  it('does not scroll back when the viewport grows', () => {
+    renderFocusedField();
+
+    fireScrollViewEvent('scroll', { nativeEvent: { contentOffset: { y: 900 } } });
+    setViewportHeight(800);
+
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+
   it('does not scroll to a field that has lost focus', () => {
     renderFocusedField();
 

@@ -14,7 +14,7 @@ interface KeyboardAwareScrollViewProps
 
 /**
  * Keeps the focused field and its error visible when the keyboard shrinks the viewport or the
- * content grows. iOS does neither, and automaticallyAdjustKeyboardInsets ignores a footer.
+ * field grows. iOS does neither, and automaticallyAdjustKeyboardInsets ignores a footer.
  */
 export function KeyboardAwareScrollView({
   ref,
@@ -28,21 +28,27 @@ export function KeyboardAwareScrollView({
   const scrollViewRef = ref ?? defaultRef;
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
+  const fieldHeightRef = useRef(0);
   const viewportRef = useRef({ offset: 0, height: Infinity });
 
-  const scrollToFocusedField = useCallback(() => {
-    if (!contentRef.current) {
-      return;
-    }
-    focusedFieldRef.current?.measureLayout(contentRef.current, (_x, fieldTop, _width, height) => {
-      const viewport = viewportRef.current;
-      const minOffset = fieldTop + height + margin - viewport.height;
-      const y = Math.max(minOffset, Math.min(viewport.offset, fieldTop));
-      if (y !== viewport.offset) {
-        scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  const scrollToFocusedField = useCallback(
+    ({ onlyIfResized = false } = {}) => {
+      if (!contentRef.current) {
+        return;
       }
-    });
-  }, [isMotionReduced, margin, scrollViewRef]);
+      focusedFieldRef.current?.measureLayout(contentRef.current, (_x, fieldTop, _width, height) => {
+        const isResized = height !== fieldHeightRef.current;
+        fieldHeightRef.current = height;
+        const viewport = viewportRef.current;
+        const minOffset = fieldTop + height + margin - viewport.height;
+        const y = Math.max(minOffset, Math.min(viewport.offset, fieldTop));
+        if (y !== viewport.offset && (isResized || !onlyIfResized)) {
+          scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+        }
+      });
+    },
+    [isMotionReduced, margin, scrollViewRef],
+  );
 
   const registerField = useCallback(
     (field: View | null) => {
@@ -59,7 +65,7 @@ export function KeyboardAwareScrollView({
 
   // iOS clamps scrollTo to the viewport's size on screen, which is final only after the animation.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', scrollToFocusedField);
+    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollToFocusedField());
     return () => subscription.remove();
   }, [scrollToFocusedField]);
 
@@ -71,10 +77,14 @@ export function KeyboardAwareScrollView({
         contentContainerStyle={styles.content}
         scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         keyboardShouldPersistTaps="handled"
-        onContentSizeChange={scrollToFocusedField}
+        // A field keeps its focus while the user scrolls away and expands another section.
+        onContentSizeChange={() => scrollToFocusedField({ onlyIfResized: true })}
         onLayout={({ nativeEvent }) => {
+          const hasShrunk = nativeEvent.layout.height < viewportRef.current.height;
           viewportRef.current.height = nativeEvent.layout.height;
-          scrollToFocusedField();
+          if (hasShrunk) {
+            scrollToFocusedField();
+          }
         }}
         onScroll={({ nativeEvent }) => {
           viewportRef.current.offset = nativeEvent.contentOffset.y;

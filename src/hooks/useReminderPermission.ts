@@ -31,5 +31,5 @@ export function useReminderPermission() {
     }
   }
 
-  return { isRefused: isPermitted === false, requestPermission, enableNotifications };
+  return { isDenied: isPermitted === false, requestPermission, enableNotifications };
 }

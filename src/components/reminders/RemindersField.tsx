@@ -23,18 +23,18 @@ export function RemindersField({ reminders, onChange }: RemindersFieldProps) {
   const { weekStart } = useCalendar();
   const formatter = useFormatter();
   const editor = useReminderEditor(reminders, onChange);
-  const { isRefused, enableNotifications } = editor.permission;
+  const { isDenied, enableNotifications } = editor.permission;
   const isAtLimit = reminders.length >= MAX_REMINDER_COUNT;
 
   return (
     <Section title={t('reminders.title')}>
-      {isRefused && reminders.length > 0 && <PermissionNotice onEnable={enableNotifications} />}
+      {isDenied && reminders.length > 0 && <PermissionNotice onEnable={enableNotifications} />}
       <ListGroup>
         {reminders.map((reminder, index) => (
           <ListRow
             key={index}
             hasChevron
-            icon={isRefused ? 'bell-off-outline' : 'bell-outline'}
+            icon={isDenied ? 'bell-off-outline' : 'bell-outline'}
             title={formatter.formatClockTime(...parseClockTime(reminder.time))}
             subtitle={formatRepeat(reminder, weekStart, formatter)}
             onPress={() => editor.openSheet(index)}

@@ -8,7 +8,6 @@ import {
   findPreviousOccurrence,
   getTimeDay,
   replaceClock,
-  replaceDay,
   truncateToMinute,
 } from './entryTime';
 

@@ -7,7 +7,7 @@ export const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: spacing.sm,
+    columnGap: spacing.md,
   },
   besideSparkline: { flexBasis: 0 },
   hint: { flex: 1 },

@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
   addButton: { position: 'absolute', top: spacing.md, end: spacing.md },
 }));
