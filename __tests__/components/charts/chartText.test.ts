@@ -72,6 +72,7 @@ describe('chart headline', () => {
     ['2 ml most often', { type: 'histogram' }, WATER, [2, 2, 3]],
     ['Monday most entries (tied)', { type: 'dayFrequency' }, WATER, [300, 100]],
     ['100–120 ml most often', { type: 'histogram' }, WATER, [100, 110, 300]],
+    ['100–120 $ most often', { type: 'histogram' }, { unit: '$' }, [100, 110, 300]],
     ['4 / 5 most often', { type: 'pie', grouping: 'none' }, { kind: 'rating' }, [4, 2, 4]],
     ['2 days with entries', { type: 'heatmap' }, WATER, [0, 100]],
     ['1 day with a Yes', { type: 'heatmap' }, { kind: 'boolean' }, [0, 1]],

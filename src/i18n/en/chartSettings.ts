@@ -38,7 +38,7 @@ export const chartSettings = {
     min: 'Minimum',
     max: 'Maximum',
     anyValue: 'Any',
-    minutes: 'minutes',
+    minutes: 'mins',
     answer: 'Answer',
     note: 'Note contains',
     anyNote: 'Any note',

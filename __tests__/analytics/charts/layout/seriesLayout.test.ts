@@ -89,6 +89,16 @@ describe('computeSeriesLayout', () => {
     expect(listTexts(frame.yLabels)).toEqual(['0', '30', '↓30']);
   });
 
+  it('starts the bar of a mirrored 0 at the baseline', () => {
+    const points = [{ start: 0, end: 1, value: 0, entryCount: 1 }];
+    const { frame, layers } = computeLayout([
+      buildLayer([5]),
+      buildLayer([], { points, isMirrored: true }),
+    ]);
+    const topY = layers[1].marks[0].barPath?.match(/^M[\d.]+,([\d.]+)H/)?.[1];
+    expect(Number(topY)).toBe(frame.yScales[1](0));
+  });
+
   it('draws a bar for a logged 0 but not for a day without entries', () => {
     const { plot } = buildChartData(
       'time',

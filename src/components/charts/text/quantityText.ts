@@ -94,7 +94,7 @@ export function formatIntervalParts(
   const [from, to] = createAxisFormatter(formatter).formatValueLabels(bounds, quantity);
   return {
     figure: min < 0 ? i18n.t('charts.signedInterval', { from, to }) : `${from}–${to}`,
-    unit: formatQuantityParts(formatter, max, quantity).unit,
+    unit: formatQuantityParts(formatter, max, quantity).unit ?? quantity.unit,
   };
 }
 
