@@ -27,6 +27,8 @@ export const MetricOverview = memo(function MetricOverviewContent({
   const { metric, entries } = history;
   // The charts render in the background, after the cards above them are visible.
   const showsCharts = useDeferredValue(true, false);
+  // After an edit, the statistics also update in the background: they can read every entry.
+  const deferredHistory = useDeferredValue(history);
 
   useEffect(() => {
     if (showsCharts) {
@@ -39,7 +41,7 @@ export const MetricOverview = memo(function MetricOverviewContent({
       {metric.archived && <HelperText text={t('metricDetail.archivedNotice')} />}
       <SummaryCard history={history} onOpenDay={onOpenDay} />
       {entries.length === 0 && <FirstEntryCard metric={metric} />}
-      <StatisticsCard history={history} />
+      <StatisticsCard history={deferredHistory} />
       {showsCharts && <MetricChartList metricId={metric.id} onOpenDay={onOpenDay} />}
     </View>
   );
