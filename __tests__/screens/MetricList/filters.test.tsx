@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { buildMetric } from '../../../test/builders';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 
@@ -40,6 +41,16 @@ describe('metric list filters', () => {
     await searchMetrics('CAFE');
 
     expect(screen.getByLabelText(/^Add entry/)).toHaveAccessibleName('Add entry to Café visits');
+  });
+
+  it('closes the search on the back button of Android', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await searchMetrics('water');
+    const [, handleBackPress] = addListener.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByRole('searchbox')).not.toBeOnTheScreen();
   });
 
   it('offers to create a metric when nothing matches', async () => {

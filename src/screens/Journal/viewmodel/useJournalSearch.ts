@@ -1,9 +1,8 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { sum } from 'd3-array';
-import { useCallback, useEffect, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffect, useState } from 'react';
 import type { MetricHistory } from '../../../analytics/history';
 import { searchHistories } from '../../../analytics/timeline/searchHistories';
+import { useBackPress } from '../../../hooks/useBackPress';
 import { scheduleSteps } from '../../../utils/steps';
 
 const DEBOUNCE_DELAY_MS = 150;
@@ -41,22 +40,13 @@ export function useJournalSearch(histories: MetricHistory[]) {
     );
   }, [histories, query]);
 
-  const closeSearch = useCallback(() => {
+  function closeSearch() {
     setIsOpen(false);
     setText('');
     setQuery('');
-  }, []);
+  }
 
-  // Android's back button closes an open search before it leaves the tab.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        closeSearch();
-        return isOpen;
-      });
-      return () => subscription.remove();
-    }, [isOpen, closeSearch]),
-  );
+  useBackPress(isOpen ? closeSearch : undefined);
 
   return {
     isOpen,

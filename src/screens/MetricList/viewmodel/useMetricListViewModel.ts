@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
 import { useMemo, useState } from 'react';
+import { useBackPress } from '../../../hooks/useBackPress';
 import { useCalendar } from '../../../hooks/useCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useSheet } from '../../../hooks/useSheet';
@@ -35,6 +36,8 @@ export function useMetricListViewModel() {
         : metrics.filter(metric => category === undefined || metric.category === category),
     [metrics, isSearching, query, category],
   );
+
+  useBackPress(isSearching ? () => setIsSearching(false) : undefined);
 
   /** A filter could hide the metric that the user is about to create. */
   function clearFilters() {
