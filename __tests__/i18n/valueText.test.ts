@@ -3,7 +3,7 @@ import {
   EMPTY_VALUE_TEXT,
   formatDurationText,
   parseValueText,
-  toggleSign,
+  invertSign,
   type ValueText,
 } from '../../src/i18n/valueText';
 import { BRITISH_LOCALE } from '../../test/locales';
@@ -44,12 +44,12 @@ describe('formatDurationText', () => {
   });
 });
 
-describe('toggleSign', () => {
+describe('invertSign', () => {
   it.each([
     ['5', '-5'],
     [' -5', '5'],
     ['', '-'],
   ])('turns "%s" into "%s"', (text, expected) => {
-    expect(toggleSign(text)).toBe(expected);
+    expect(invertSign(text)).toBe(expected);
   });
 });

@@ -7,9 +7,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FocusedFieldContext } from '../hooks/useFocusedField';
 import type { SheetState } from '../hooks/useSheet';
 import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { useStyles } from './styles/BottomSheet.styles';
-import { Typography } from './Typography';
 
 const BACKDROP_OPACITY = 0.55;
 
@@ -78,9 +78,9 @@ export function BottomSheet({
         style={styles.container}
       >
         <View onAccessibilityEscape={dismissSheet} style={styles.sheet}>
-          <Typography role="heading" variant="heading" numberOfLines={3} style={styles.title}>
+          <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
             {title}
-          </Typography>
+          </AppText>
           {isScrollable ? (
             <KeyboardAwareScrollView
               alwaysBounceVertical={false}

@@ -2,10 +2,10 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../models/icons';
 import type { ColorName } from '../theme';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useStyles } from './styles/Button.styles';
 import { Touchable, type TouchableProps } from './Touchable';
-import { Typography } from './Typography';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'text';
 
@@ -48,7 +48,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden size={size.iconSmall} color={colors[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} size={size.iconMedium} />}
-      <Typography
+      <AppText
         variant={isCompact ? 'control' : 'body'}
         weight="semibold"
         align="center"
@@ -56,7 +56,7 @@ export function Button({
         style={styles.label}
       >
         {label}
-      </Typography>
+      </AppText>
     </Touchable>
   );
 }

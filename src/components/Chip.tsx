@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AppText } from './AppText';
 import { useStyles } from './styles/Chip.styles';
 import { Touchable, type TouchableProps } from './Touchable';
-import { Typography } from './Typography';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -31,7 +31,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected, style]}>
         {leading}
-        <Typography
+        <AppText
           variant="bodySmall"
           weight="medium"
           color={isSelected ? 'primary' : 'text'}
@@ -39,7 +39,7 @@ export function Chip({
           style={styles.label}
         >
           {label}
-        </Typography>
+        </AppText>
         {trailing}
       </View>
     </Touchable>

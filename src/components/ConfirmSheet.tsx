@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SheetState } from '../hooks/useSheet';
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
-import { Typography } from './Typography';
 
 interface ConfirmSheetProps {
   sheet: SheetState;
@@ -48,7 +48,7 @@ export function ConfirmSheet({
         </>
       }
     >
-      <Typography color="textSecondary">{message}</Typography>
+      <AppText color="textSecondary">{message}</AppText>
       {children}
     </BottomSheet>
   );

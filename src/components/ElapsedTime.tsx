@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { formatStopwatch } from '../i18n/formatDuration';
 import { MS_PER_SECOND } from '../utils/time';
+import { AppText, type AppTextProps } from './AppText';
 import { styles } from './styles/ElapsedTime.styles';
-import { Typography, type TypographyProps } from './Typography';
 
-interface ElapsedTimeProps extends TypographyProps {
+interface ElapsedTimeProps extends AppTextProps {
   startTimestamp: string;
 }
 
@@ -19,8 +19,8 @@ export function ElapsedTime({ startTimestamp, style, ...textProps }: ElapsedTime
 
   const elapsedSeconds = Math.max(0, now - Date.parse(startTimestamp)) / MS_PER_SECOND;
   return (
-    <Typography role="timer" style={[styles.digits, style]} {...textProps}>
+    <AppText role="timer" style={[styles.digits, style]} {...textProps}>
       {formatStopwatch(Math.round(elapsedSeconds))}
-    </Typography>
+    </AppText>
   );
 }

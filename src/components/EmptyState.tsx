@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../models/icons';
+import { AppText } from './AppText';
 import { IconBadge } from './IconBadge';
 import { BADGE_SIZE, useStyles } from './styles/EmptyState.styles';
-import { Typography } from './Typography';
 
 interface EmptyStateProps {
   title: string;
@@ -23,12 +23,12 @@ export function EmptyState({ title, message, icon, illustration, children }: Emp
       {illustration}
       {icon && <IconBadge icon={icon} tint={colors.accent} size={BADGE_SIZE} />}
       <View style={styles.column}>
-        <Typography role="heading" variant="heading" align="center">
+        <AppText role="heading" variant="heading" align="center">
           {title}
-        </Typography>
-        <Typography color="textSecondary" align="center">
+        </AppText>
+        <AppText color="textSecondary" align="center">
           {message}
-        </Typography>
+        </AppText>
       </View>
       {children && <View style={styles.column}>{children}</View>}
     </View>

@@ -1,16 +1,16 @@
 import type { ValueParts } from '../i18n/valueFormatter';
-import { Typography, type TypographyProps } from './Typography';
+import { AppText, type AppTextProps } from './AppText';
 
 /** A large value followed by its unit or description in small secondary text. */
-export function Figure({ figure, unit, ...textProps }: ValueParts & TypographyProps) {
+export function Figure({ figure, unit, ...textProps }: ValueParts & AppTextProps) {
   return (
-    <Typography variant="heading" {...textProps}>
+    <AppText variant="heading" {...textProps}>
       {figure}
       {unit !== undefined && (
-        <Typography variant="inlineUnit" color="textSecondary">
+        <AppText variant="inlineUnit" color="textSecondary">
           {` ${unit}`}
-        </Typography>
+        </AppText>
       )}
-    </Typography>
+    </AppText>
   );
 }

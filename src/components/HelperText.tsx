@@ -2,9 +2,9 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useFontScale } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useStyles } from './styles/HelperText.styles';
-import { Typography } from './Typography';
 
 const APPEARANCES = {
   info: { icon: 'information-outline', color: 'textSecondary' },
@@ -37,14 +37,14 @@ export function HelperText({ text, type = 'info', style }: HelperTextProps) {
       <View style={{ padding: spacing.xxs * fontScale }}>
         <Icon name={icon} color={color} size={size.iconSmall * fontScale} />
       </View>
-      <Typography
+      <AppText
         role={isError ? 'alert' : undefined}
         variant="bodySmall"
         color={color}
         style={styles.text}
       >
         {text}
-      </Typography>
+      </AppText>
     </View>
   );
 }

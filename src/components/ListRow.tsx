@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import type { IconName } from '../models/icons';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { useStyles } from './styles/ListRow.styles';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -42,19 +42,19 @@ export function ListRow({
       {icon && <Icon name={icon} color={color} />}
       <View style={styles.body}>
         <View style={styles.titles}>
-          <Typography weight="medium" color={color}>
+          <AppText weight="medium" color={color}>
             {title}
-          </Typography>
+          </AppText>
           {subtitle !== undefined && (
-            <Typography variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary">
               {subtitle}
-            </Typography>
+            </AppText>
           )}
         </View>
         {value !== undefined && (
-          <Typography color="textSecondary" style={styles.value}>
+          <AppText color="textSecondary" style={styles.value}>
             {value}
-          </Typography>
+          </AppText>
         )}
       </View>
       {trailing}

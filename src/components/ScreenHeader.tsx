@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useStyles } from './styles/ScreenHeader.styles';
-import { Typography } from './Typography';
 
 export interface ScreenHeaderProps {
   /** tab: large title. stack: back button. modal: close button. */
@@ -30,13 +30,13 @@ export function ScreenHeader({ type, title, overline, actions }: ScreenHeaderPro
       {type === 'modal' && <IconButton icon="close" label={t('common.close')} onPress={goBack} />}
       <View style={[styles.titles, !actions && styles.titlesWithoutActions]}>
         {overline !== undefined && (
-          <Typography variant="control" weight="regular" color="textSecondary" numberOfLines={1}>
+          <AppText variant="control" weight="regular" color="textSecondary" numberOfLines={1}>
             {overline}
-          </Typography>
+          </AppText>
         )}
-        <Typography role="heading" variant={isTab ? 'title' : 'subheading'} numberOfLines={1}>
+        <AppText role="heading" variant={isTab ? 'title' : 'subheading'} numberOfLines={1}>
           {title}
-        </Typography>
+        </AppText>
       </View>
       {actions}
     </View>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { AppText } from './AppText';
 import { useStyles } from './styles/Section.styles';
-import { Typography } from './Typography';
 
 interface SectionProps {
   title: string;
@@ -12,9 +12,9 @@ export function Section({ title, children }: SectionProps) {
   const styles = useStyles();
   return (
     <View style={styles.section}>
-      <Typography role="heading" variant="label" color="textSecondary">
+      <AppText role="heading" variant="label" color="textSecondary">
         {title}
-      </Typography>
+      </AppText>
       {children}
     </View>
   );

@@ -1,8 +1,8 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from './AppText';
 import type { SelectProps } from './selectOption';
 import { useStyles } from './styles/SegmentedControl.styles';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 interface SegmentedControlProps<Value> extends SelectProps<Value> {
   style?: StyleProp<ViewStyle>;
@@ -31,14 +31,14 @@ export function SegmentedControl<Value>({
             style={styles.touchTarget}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Typography
+              <AppText
                 variant="control"
                 color={isSelected ? 'primary' : 'textOnVariant'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
               >
                 {option.label}
-              </Typography>
+              </AppText>
             </View>
           </Touchable>
         );

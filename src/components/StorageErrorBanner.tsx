@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { flushStorage } from '../store/persistence';
 import { selectHasWriteFailed } from '../store/slices/storageSlice';
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useStyles } from './styles/StorageErrorBanner.styles';
-import { Typography } from './Typography';
 
 export function StorageErrorBanner() {
   const styles = useStyles();
@@ -19,9 +19,9 @@ export function StorageErrorBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="alert-circle-outline" color="error" />
-      <Typography role="alert" variant="control" weight="regular" style={styles.message}>
+      <AppText role="alert" variant="control" weight="regular" style={styles.message}>
         {t('app.writeFailed')}
-      </Typography>
+      </AppText>
       <Button
         isCompact
         variant="text"

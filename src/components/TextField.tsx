@@ -5,10 +5,10 @@ import { useFontScale } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import type { IconName } from '../models/icons';
 import { maxFontScales, textVariants } from '../theme';
+import { AppText } from './AppText';
 import { HelperText } from './HelperText';
 import { Icon } from './Icon';
 import { useStyles } from './styles/TextField.styles';
-import { Typography } from './Typography';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -43,9 +43,9 @@ export function TextField({
   return (
     <View ref={containerRef} style={[styles.container, style]}>
       {!isLabelHidden && (
-        <Typography aria-hidden variant="bodySmall" weight="medium" color="textSecondary">
+        <AppText aria-hidden variant="bodySmall" weight="medium" color="textSecondary">
           {label}
-        </Typography>
+        </AppText>
       )}
       <View
         style={[
@@ -84,7 +84,7 @@ export function TextField({
           {...inputProps}
         />
         {suffix !== undefined && (
-          <Typography
+          <AppText
             variant="control"
             weight="regular"
             color="textSecondary"
@@ -92,7 +92,7 @@ export function TextField({
             style={[styles.suffix, inputProps.multiline && styles.multilineSuffix]}
           >
             {suffix}
-          </Typography>
+          </AppText>
         )}
         {trailing}
       </View>

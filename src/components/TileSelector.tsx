@@ -1,11 +1,11 @@
 import chunk from 'lodash/chunk';
 import { View } from 'react-native';
 import type { IconName } from '../models/icons';
+import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { SelectOption, SelectProps } from './selectOption';
 import { useStyles } from './styles/TileSelector.styles';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 export interface TileOption<Value> extends SelectOption<Value> {
   icon: IconName;
@@ -39,9 +39,9 @@ export function TileSelector<Value>({
         onPress={() => onChange(option.value)}
       >
         <Icon name={option.icon} color={color} />
-        <Typography variant="controlSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        <AppText variant="controlSmall" color={color} numberOfLines={1} adjustsFontSizeToFit>
           {option.label}
-        </Typography>
+        </AppText>
       </Touchable>
     );
   }

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { listWeekdays } from '../analytics/day';
 import { useCalendar } from '../hooks/useCalendar';
 import { useFormatter } from '../hooks/useFormatter';
+import { AppText } from './AppText';
 import { useStyles } from './styles/WeekdaySelector.styles';
 import { Touchable } from './Touchable';
-import { Typography } from './Typography';
 
 interface WeekdaySelectorProps {
   /** 0 (Sunday) to 6, ascending. */
@@ -31,13 +31,13 @@ export function WeekdaySelector({ weekdays, onChange }: WeekdaySelectorProps) {
             style={styles.touchTarget}
           >
             <View style={[styles.circle, isSelected && styles.selected]}>
-              <Typography
+              <AppText
                 variant="controlSmall"
                 color={isSelected ? 'primary' : 'textSecondary'}
                 numberOfLines={1}
               >
                 {formatWeekday(weekday, 'short')}
-              </Typography>
+              </AppText>
             </View>
           </Touchable>
         );

@@ -3,7 +3,7 @@ import { createFormatter, type Formatter } from '../i18n/formatter';
 import { useAppSelector } from '../store/hooks';
 import { selectLocale } from '../store/slices/deviceSlice';
 
-export const selectFormatter = createSelector([selectLocale], createFormatter);
+const selectFormatter = createSelector([selectLocale], createFormatter);
 
 export function useFormatter(): Formatter {
   return useAppSelector(selectFormatter);

@@ -63,7 +63,7 @@ export function parseValueText(
     : formatter.parseNumberInput(text.number);
 }
 
-export function toggleSign(text: string): string {
+export function invertSign(text: string): string {
   const trimmedText = text.trim();
   return trimmedText.startsWith('-') ? trimmedText.slice(1) : `-${trimmedText}`;
 }

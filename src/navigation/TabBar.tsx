@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
-import { Typography } from '../components/Typography';
 import type { IconName } from '../models/icons';
 import type { TabParamList } from './routes';
 import { useStyles } from './styles/TabBar.styles';
@@ -45,13 +45,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
               <Icon name={TAB_ICONS[name]} color={color} />
             </View>
-            <Typography
+            <AppText
               variant="controlSmall"
               color={color}
               weight={isSelected ? 'semibold' : 'medium'}
             >
               {t(`app.tabs.${name}`)}
-            </Typography>
+            </AppText>
           </Touchable>
         );
       })}

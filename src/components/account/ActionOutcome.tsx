@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
+import { AppText } from '../AppText';
 import { HelperText } from '../HelperText';
 import { IconBadge } from '../IconBadge';
-import { Typography } from '../Typography';
 import { useStyles } from './styles/ServerActionSheet.styles';
 
 const ICONS = { success: 'check', error: 'alert-circle-outline' } as const;
@@ -20,9 +20,9 @@ export function ActionOutcome({ type, message, notes = [] }: ActionOutcomeProps)
     <View style={styles.content}>
       <View style={styles.row}>
         <IconBadge icon={ICONS[type]} tint={colors[type]} />
-        <Typography weight={type === 'success' ? 'medium' : 'regular'} style={styles.text}>
+        <AppText weight={type === 'success' ? 'medium' : 'regular'} style={styles.text}>
           {message}
-        </Typography>
+        </AppText>
       </View>
       {notes.map(note => (
         <HelperText key={note} text={note} />

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useTheme } from '../../hooks/useTheme';
 import type { TransferProgress } from '../../repositories/backup/sendRequest';
-import { Typography } from '../Typography';
+import { AppText } from '../AppText';
 import { useStyles } from './styles/ServerActionSheet.styles';
 
 export function ActionProgress({ progress }: { progress?: TransferProgress }) {
@@ -20,17 +20,15 @@ export function ActionProgress({ progress }: { progress?: TransferProgress }) {
         <ActivityIndicator aria-hidden color={colors.accent} />
       </View>
       <View style={styles.text}>
-        <Typography weight="medium">
+        <AppText weight="medium">
           {t(`account.progress.${transfer?.direction ?? 'waiting'}`)}
-        </Typography>
-        <Typography variant="caption" color="textSecondary">
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
           {t('account.progress.hint')}
-        </Typography>
+        </AppText>
       </View>
       {transfer?.fraction !== undefined && (
-        <Typography variant="subheading">
-          {formatPercent(Math.floor(transfer.fraction * 100))}
-        </Typography>
+        <AppText variant="subheading">{formatPercent(Math.floor(transfer.fraction * 100))}</AppText>
       )}
     </View>
   );

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ValueParts } from '../../i18n/valueFormatter';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Figure } from '../Figure';
 import { IconButton } from '../IconButton';
-import { Typography } from '../Typography';
 import { useStyles } from './styles/ChartCard.styles';
 
 /** The props that do not depend on the chart's data. */
@@ -54,7 +54,7 @@ export function ChartCard({
           aria-hidden={readout !== undefined}
           style={[styles.heading, readout && styles.hidden]}
         >
-          <Typography
+          <AppText
             role="heading"
             variant="label"
             color="textSecondary"
@@ -62,21 +62,16 @@ export function ChartCard({
             style={styles.title}
           >
             {preventBreaksAfterNumbers(title)}
-          </Typography>
+          </AppText>
           {(headline || isCompact) && (
             <Figure figure={t('common.noValue')} {...headline} numberOfLines={numberOfLines} />
           )}
         </View>
         {readout && (
           <View style={styles.readout}>
-            <Typography
-              variant="label"
-              color="primary"
-              numberOfLines={1}
-              style={styles.readoutTitle}
-            >
+            <AppText variant="label" color="primary" numberOfLines={1} style={styles.readoutTitle}>
               {readout.title}
-            </Typography>
+            </AppText>
             {readout.headline && (
               <Figure {...readout.headline} numberOfLines={1} adjustsFontSizeToFit />
             )}

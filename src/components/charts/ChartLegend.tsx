@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Typography } from '../Typography';
+import { AppText } from '../AppText';
 import { LegendSymbol, type LegendSymbolProps } from './LegendSymbol';
 import { useStyles } from './styles/ChartLegend.styles';
 
@@ -22,14 +22,14 @@ export function ChartLegend({ items }: { items: LegendItem[] }) {
               <LegendSymbol color={color} symbol={symbol} />
             </View>
           )}
-          <Typography
+          <AppText
             variant="controlSmall"
             weight="regular"
             color="textSecondary"
             style={styles.label}
           >
             {label}
-          </Typography>
+          </AppText>
         </View>
       ))}
     </View>

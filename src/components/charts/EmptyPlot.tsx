@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { Typography } from '../Typography';
 import { useStyles } from './styles/EmptyPlot.styles';
 
 interface EmptyPlotProps {
@@ -17,12 +17,12 @@ export function EmptyPlot({ message, hint }: EmptyPlotProps) {
   return (
     <View style={styles.container}>
       <Icon name="chart-box-outline" color="textOnVariant" />
-      <Typography variant="control" align="center">
+      <AppText variant="control" align="center">
         {message ?? t('charts.empty.noEntries.message')}
-      </Typography>
-      <Typography variant="controlSmall" weight="regular" color="textOnVariant" align="center">
+      </AppText>
+      <AppText variant="controlSmall" weight="regular" color="textOnVariant" align="center">
         {hint ?? t('charts.empty.noEntries.hint')}
-      </Typography>
+      </AppText>
     </View>
   );
 }

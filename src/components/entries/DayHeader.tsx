@@ -4,9 +4,9 @@ import type { DayIndex } from '../../analytics/day';
 import type { DaySection } from '../../analytics/timeline/daySections';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useFormatter } from '../../hooks/useFormatter';
+import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { Typography } from '../Typography';
 import { formatDayTotal } from './formatDayTotal';
 import { useStyles } from './styles/DayHeader.styles';
 
@@ -24,12 +24,12 @@ export function DayHeader({ section, onAddEntry }: DayHeaderProps) {
     <>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Typography role="heading" variant="label" color="textSecondary">
+          <AppText role="heading" variant="label" color="textSecondary">
             {title}
-          </Typography>
-          <Typography variant="caption" color="textSecondary">
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
             {formatDayTotal(section, formatter)}
-          </Typography>
+          </AppText>
         </View>
         {onAddEntry && (
           <IconButton
@@ -42,7 +42,7 @@ export function DayHeader({ section, onAddEntry }: DayHeaderProps) {
       </View>
       {section.entries.length === 0 && (
         <Card>
-          <Typography color="textSecondary">{t('entries.emptyDay')}</Typography>
+          <AppText color="textSecondary">{t('entries.emptyDay')}</AppText>
         </Card>
       )}
     </>

@@ -6,9 +6,9 @@ import { listDaySections } from '../../analytics/timeline/daySections';
 import { useEntryNavigation } from '../../hooks/useEntryNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { Sheet } from '../../hooks/useSheet';
+import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
-import { Typography } from '../Typography';
 import { EntryRow } from './EntryRow';
 import { formatDayTotal } from './formatDayTotal';
 import { RowFrame } from './RowFrame';
@@ -56,9 +56,9 @@ export function DaySheet({ sheet, histories, showsMetric, onAddEntry }: DaySheet
       }
     >
       {subtitle !== undefined && (
-        <Typography color="textSecondary" style={styles.subtitle}>
+        <AppText color="textSecondary" style={styles.subtitle}>
           {subtitle}
-        </Typography>
+        </AppText>
       )}
       <FlatList
         data={listEntryItems(section)}

@@ -1,7 +1,7 @@
 import { Text } from 'react-native';
 import { listSearchTerms } from '../../analytics/timeline/searchHistories';
 import { matchesSearch } from '../../utils/searchText';
-import { Typography } from '../Typography';
+import { AppText } from '../AppText';
 import { useStyles } from './styles/EntryNote.styles';
 
 const MAX_LINE_COUNT = 4;
@@ -29,12 +29,12 @@ export function EntryNote({ note, searchQuery }: EntryNoteProps) {
   }
 
   return (
-    <Typography
+    <AppText
       variant="bodySmall"
       color="textOnVariant"
       numberOfLines={searchQuery ? undefined : MAX_LINE_COUNT}
     >
       {searchQuery ? renderHighlightedWords(listSearchTerms(searchQuery)) : note}
-    </Typography>
+    </AppText>
   );
 }

@@ -4,10 +4,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { joinValueParts } from '../../i18n/valueFormatter';
 import type { Entry } from '../../models/entry';
 import type { Metric } from '../../models/metric';
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { MetricBadge } from '../MetricBadge';
 import { Touchable, type TouchableProps } from '../Touchable';
-import { Typography } from '../Typography';
 import { EntryNote } from './EntryNote';
 import { useStyles } from './styles/EntryRow.styles';
 
@@ -48,21 +48,21 @@ export function EntryRow({
       <View style={styles.body}>
         <View style={styles.summary}>
           <View style={styles.titles}>
-            <Typography weight="medium" numberOfLines={2}>
+            <AppText weight="medium" numberOfLines={2}>
               {title}
-            </Typography>
+            </AppText>
             {details !== '' && (
-              <Typography variant="caption" color="textSecondary">
+              <AppText variant="caption" color="textSecondary">
                 {details}
-              </Typography>
+              </AppText>
             )}
           </View>
           {metric.kind === 'event' ? (
             <Icon name="check" color="text" />
           ) : (
-            <Typography weight="bold" style={styles.value}>
+            <AppText weight="bold" style={styles.value}>
               {value}
-            </Typography>
+            </AppText>
           )}
         </View>
         {entry.note !== undefined && <EntryNote note={entry.note} searchQuery={searchQuery} />}

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Entry } from '../../models/entry';
 import type { Metric } from '../../models/metric';
+import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { Typography } from '../Typography';
 import { EntryRow, type EntryRowOptions } from './EntryRow';
 import { useStyles } from './styles/SwipeableEntryRow.styles';
 
@@ -74,9 +74,9 @@ export const SwipeableEntryRow = memo(function SwipeableEntryRowContent({
               onPress={() => runAction(name)}
             >
               <Icon name={icon} color="onPrimary" />
-              <Typography variant="controlSmall" color="onPrimary">
+              <AppText variant="controlSmall" color="onPrimary">
                 {t(`common.${name}`)}
-              </Typography>
+              </AppText>
             </Touchable>
           ))}
       </View>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Typography } from '../Typography';
 import { useStyles } from './styles/PermissionNotice.styles';
 
 export function PermissionNotice({ onEnable }: { onEnable(): void }) {
@@ -9,12 +9,12 @@ export function PermissionNotice({ onEnable }: { onEnable(): void }) {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
-      <Typography role="alert" weight="semibold">
+      <AppText role="alert" weight="semibold">
         {t('reminders.permission.title')}
-      </Typography>
-      <Typography variant="bodySmall" color="textOnVariant">
+      </AppText>
+      <AppText variant="bodySmall" color="textOnVariant">
         {t('reminders.permission.message')}
-      </Typography>
+      </AppText>
       <Button
         isCompact
         variant="secondary"

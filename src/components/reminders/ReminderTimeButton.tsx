@@ -3,10 +3,10 @@ import { parseDateKey } from '../../analytics/day';
 import { getClockTime, getTimeOnDate, parseClockTime } from '../../analytics/reminders/clockTime';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSheet } from '../../hooks/useSheet';
+import { AppText } from '../AppText';
 import { DateTimePickerSheet, type DateTimeRequest } from '../DateTimePickerSheet';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
-import { Typography } from '../Typography';
 import { useStyles } from './styles/ReminderTimeButton.styles';
 
 /** A date without a daylight saving transition, so that every time of day exists on it. */
@@ -24,7 +24,7 @@ export function ReminderTimeButton({ time, onChange }: ReminderTimeButtonProps) 
   const pickerSheet = useSheet<DateTimeRequest>();
   const timeText = useFormatter().formatClockTime(...parseClockTime(time));
 
-  function openPicker() {
+  function showPicker() {
     pickerSheet.open({
       mode: 'time',
       title: t('reminders.time'),
@@ -37,16 +37,16 @@ export function ReminderTimeButton({ time, onChange }: ReminderTimeButtonProps) 
     <>
       <Touchable
         aria-label={t('reminders.changeTimeLabel', { time: timeText })}
-        onPress={openPicker}
+        onPress={showPicker}
         style={styles.button}
       >
         <Icon name="clock-outline" />
-        <Typography variant="title" style={styles.time}>
+        <AppText variant="title" style={styles.time}>
           {timeText}
-        </Typography>
-        <Typography variant="control" weight="semibold" color="primary">
+        </AppText>
+        <AppText variant="control" weight="semibold" color="primary">
           {t('reminders.changeTime')}
-        </Typography>
+        </AppText>
       </Touchable>
       <DateTimePickerSheet sheet={pickerSheet} />
     </>

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { ServerActionSheet } from '../../components/account/ServerActionSheet';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { HelperText } from '../../components/HelperText';
 import { RangeSelector } from '../../components/RangeSelector';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { Typography } from '../../components/Typography';
 import { useFormatter } from '../../hooks/useFormatter';
 import { ExportFooter } from './components/ExportFooter';
 import { MetricChecklist } from './components/MetricChecklist';
@@ -53,9 +53,9 @@ export function ExportScreen() {
       <Section title={t('common.range.title')}>
         <RangeSelector range={range} onChange={viewModel.setRange} />
         {typeof range === 'object' && (
-          <Typography variant="bodySmall" color="textSecondary">
+          <AppText variant="bodySmall" color="textSecondary">
             {formatRange(range)}
-          </Typography>
+          </AppText>
         )}
         {selectedSheets.length > 0 && rowCount === 0 && (
           <HelperText text={t('exportScreen.noEntries')} />

@@ -5,7 +5,7 @@ import { HelperText } from '../../components/HelperText';
 import { RemindersField } from '../../components/reminders/RemindersField';
 import { Screen } from '../../components/Screen';
 import { AppearanceSection } from './components/AppearanceSection';
-import { CategorySection } from './components/CategorySection';
+import { CategorySelector } from './components/CategorySelector';
 import { GoalSection } from './components/GoalSection';
 import { MeasurementSection } from './components/MeasurementSection';
 import { NameSection } from './components/NameSection';
@@ -28,7 +28,7 @@ export function MetricEditorScreen() {
       >
         <NameSection form={form} />
         <AppearanceSection form={form} />
-        <CategorySection form={form} />
+        <CategorySelector form={form} />
         <MeasurementSection form={form} />
         <GoalSection form={form} />
         <RemindersField

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { HelperText } from '../../components/HelperText';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { Typography } from '../../components/Typography';
 import type { SignInMode } from '../../models/signInSchema';
 import { CredentialFields } from './components/CredentialFields';
 import { ServerAddressField } from './components/ServerAddressField';
@@ -43,9 +43,9 @@ export function SignInScreen() {
           onChange={form.changeMode}
         />
       )}
-      <Typography color="textSecondary">
+      <AppText color="textSecondary">
         {t(`signIn.modes.${mode}.description`, { email: input.email.trim() })}
-      </Typography>
+      </AppText>
       <CredentialFields form={form} />
       {mode !== 'confirmReset' && (
         <ServerAddressField

@@ -10,7 +10,7 @@ import { estimateTextWidth } from '../../../analytics/charts/layout/viewport';
 import type { PieSlice } from '../../../analytics/charts/pie';
 import type { ValueParts } from '../../../i18n/valueFormatter';
 import { textVariants } from '../../../theme';
-import { Typography } from '../../Typography';
+import { AppText } from '../../AppText';
 import { useStyles } from '../styles/PieChart.styles';
 import { TouchSurface, type SelectionProps } from './TouchSurface';
 
@@ -59,18 +59,18 @@ export function DonutPlot({ slices, colors, total, diameter, ...selectionProps }
       </Svg>
       {totalVariant && (
         <View style={styles.total}>
-          <Typography variant={totalVariant} weight="bold" allowFontScaling={false}>
+          <AppText variant={totalVariant} weight="bold" allowFontScaling={false}>
             {total.figure}
-          </Typography>
+          </AppText>
           {total.unit !== undefined && (
-            <Typography
+            <AppText
               variant="controlSmall"
               color="textSecondary"
               numberOfLines={1}
               style={{ maxWidth }}
             >
               {total.unit}
-            </Typography>
+            </AppText>
           )}
         </View>
       )}

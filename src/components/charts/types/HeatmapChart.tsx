@@ -17,7 +17,7 @@ export function HeatmapChart({ data, context, card, plotHeight, onOpenDay }: Hea
   const { cardProps, plotProps } = useReadout(text);
   const { summary, selectedPoint: selectedDay, onSelect } = plotProps;
 
-  const handleDayPress = useCallback(
+  const handleCellPress = useCallback(
     (day: DayIndex) => {
       onSelect(day);
       onOpenDay?.(day);
@@ -33,7 +33,7 @@ export function HeatmapChart({ data, context, card, plotHeight, onOpenDay }: Hea
         height={plotHeight}
         summary={summary}
         selectedDay={selectedDay}
-        onPressDay={handleDayPress}
+        onPressDay={handleCellPress}
       />
       <HeatmapLegend data={data} context={context} />
     </ChartCard>

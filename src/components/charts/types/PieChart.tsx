@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { estimateMaxTextWidth, type Viewport } from '../../../analytics/charts/layout/viewport';
 import type { PieData } from '../../../analytics/charts/pie';
-import { Typography } from '../../Typography';
+import { AppText } from '../../AppText';
 import { ChartCard } from '../ChartCard';
 import { useReadout } from '../hooks/useReadout';
 import { useViewport } from '../hooks/useViewport';
@@ -48,12 +48,12 @@ export function PieChart({ data, context, card, plotHeight }: ChartProps<PieData
             return (
               <View key={index} style={styles.legendRow}>
                 <LegendSymbol color={colors[index]} />
-                <Typography variant="controlSmall" weight={weight} style={styles.legendLabel}>
+                <AppText variant="controlSmall" weight={weight} style={styles.legendLabel}>
                   {labels[index]}
-                </Typography>
-                <Typography variant="controlSmall" weight={weight} color="textSecondary">
+                </AppText>
+                <AppText variant="controlSmall" weight={weight} color="textSecondary">
                   {text.formatShare(slice)}
-                </Typography>
+                </AppText>
               </View>
             );
           })}

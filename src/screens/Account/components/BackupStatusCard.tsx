@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { HelperText } from '../../../components/HelperText';
 import { IconBadge } from '../../../components/IconBadge';
-import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import { useStyles } from '../styles/AccountCard.styles';
 import type { BackupStatus } from '../viewmodel/useBackupStatus';
@@ -28,21 +28,21 @@ export function BackupStatusCard({ status, isOffline, isBusy, onSync }: BackupSt
           tint={colors.accent}
         />
         <View style={styles.title}>
-          <Typography variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {t('account.status.lastSaved')}
-          </Typography>
-          <Typography variant="heading">{status.saveTime}</Typography>
+          </AppText>
+          <AppText variant="heading">{status.saveTime}</AppText>
         </View>
       </View>
       <View style={styles.figures}>
         {status.figures.map(({ label, value }) => (
           <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.figure}>
-            <Typography variant="subheading" weight="bold">
+            <AppText variant="subheading" weight="bold">
               {value}
-            </Typography>
-            <Typography variant="caption" color="textSecondary">
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
               {label}
-            </Typography>
+            </AppText>
           </View>
         ))}
       </View>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { PasswordField } from '../../../components/account/PasswordField';
+import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { Typography } from '../../../components/Typography';
 import type { AccountDeletion } from '../viewmodel/useAccountDeletion';
 
 export function DeleteAccountSheet({ deletion }: { deletion: AccountDeletion }) {
@@ -30,9 +30,9 @@ export function DeleteAccountSheet({ deletion }: { deletion: AccountDeletion }) 
         </>
       }
     >
-      <Typography color="textSecondary">
+      <AppText color="textSecondary">
         {t('account.deleteAccount.confirmMessage', { email: sheet.value?.email })}
-      </Typography>
+      </AppText>
       <PasswordField
         label={t('account.password.label')}
         value={deletion.password}

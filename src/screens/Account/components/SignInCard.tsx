@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconBadge } from '../../../components/IconBadge';
-import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import { useStyles } from '../styles/AccountCard.styles';
 
@@ -26,13 +26,13 @@ export function SignInCard({ expiredEmail, onSignIn, onStaySignedOut }: SignInCa
           icon={expiredEmail ? 'account-alert-outline' : 'cloud-lock-outline'}
           tint={colors.accent}
         />
-        <Typography role="heading" variant="heading" style={styles.title}>
+        <AppText role="heading" variant="heading" style={styles.title}>
           {t(`account.${state}.title`)}
-        </Typography>
+        </AppText>
       </View>
-      <Typography color="textSecondary">
+      <AppText color="textSecondary">
         {t(`account.${state}.message`, { email: expiredEmail })}
-      </Typography>
+      </AppText>
       <View style={styles.buttons}>
         <Button label={t(`account.${state}.signIn`)} onPress={onSignIn} />
         {expiredEmail !== undefined && (

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { findDiscreteValues } from '../../../analytics/charts/histogram';
 import { getQuantity } from '../../../analytics/charts/quantity';
+import { AppText } from '../../../components/AppText';
 import { HelperText } from '../../../components/HelperText';
 import { IconButton } from '../../../components/IconButton';
 import { Section } from '../../../components/Section';
-import { Typography } from '../../../components/Typography';
 import { BIN_COUNT } from '../../../models/chartConfig';
 import { useStyles } from '../styles/ChartForm.styles';
 import type { ChartFormProps } from '../viewmodel/useChartForm';
@@ -28,9 +28,9 @@ export function BinsSection({ form }: ChartFormProps) {
             disabled={binCount <= BIN_COUNT.min}
             onPress={() => updateDraft({ binCount: binCount - 1 })}
           />
-          <Typography weight="medium" aria-live="polite">
+          <AppText weight="medium" aria-live="polite">
             {t('chartSettings.bins.count', { count: binCount })}
-          </Typography>
+          </AppText>
           <IconButton
             icon="plus"
             color="primary"

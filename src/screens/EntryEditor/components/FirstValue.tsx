@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { HelperText } from '../../../components/HelperText';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Typography } from '../../../components/Typography';
 import { useFocusedField } from '../../../hooks/useFocusedField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { textVariants } from '../../../theme';
@@ -22,9 +22,7 @@ function LargeValue({ viewModel }: EntryEditorProps) {
     return <MetricBadge metric={metric} size={EVENT_BADGE_SIZE} />;
   }
   if (metric.kind === 'boolean') {
-    return (
-      <Typography variant="display">{formatValue(form.fields.value1 ?? 0, metric)}</Typography>
-    );
+    return <AppText variant="display">{formatValue(form.fields.value1 ?? 0, metric)}</AppText>;
   }
   const hasSign = metric.kind === 'number';
   return (
@@ -48,9 +46,9 @@ function Caption({ viewModel: { form, hint } }: EntryEditorProps) {
     return <HelperText type="success" text={hint.text} />;
   }
   return (
-    <Typography variant="bodySmall" color="textSecondary" align="center">
+    <AppText variant="bodySmall" color="textSecondary" align="center">
       {hint.text}
-    </Typography>
+    </AppText>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { PAD_ROWS, type PadKey } from '../services/numberPad';
 import { useStyles } from '../styles/NumberPad.styles';
@@ -35,9 +35,9 @@ export function NumberPad({ onKeyPress }: NumberPadProps) {
         {key === 'backspace' ? (
           <Icon name="backspace-outline" color="text" />
         ) : (
-          <Typography variant="heading" weight="medium">
+          <AppText variant="heading" weight="medium">
             {isDigit ? key : decimalSeparator}
-          </Typography>
+          </AppText>
         )}
       </Pressable>
     );

@@ -1,24 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { HelperText } from '../../../components/HelperText';
 import { ListGroup } from '../../../components/ListGroup';
-import { Typography } from '../../../components/Typography';
 import { useStyles } from '../styles/RangeFields.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
 import type { PickerButton, TimeControl } from '../viewmodel/useTimeControls';
 
-function PickerChip({ text, accessibilityLabel, openPicker }: PickerButton) {
-  return <Chip label={text} aria-label={accessibilityLabel} onPress={openPicker} />;
+function PickerChip({ text, accessibilityLabel, showPicker }: PickerButton) {
+  return <Chip label={text} aria-label={accessibilityLabel} onPress={showPicker} />;
 }
 
 function BoundRow({ title, control }: { title: string; control: TimeControl }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      <Typography aria-hidden weight="medium">
+      <AppText aria-hidden weight="medium">
         {title}
-      </Typography>
+      </AppText>
       <View style={styles.chips}>
         <PickerChip {...control.dateButton} />
         <PickerChip {...control.timeButton} />

@@ -1,9 +1,9 @@
 import { Pressable, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { HelperText } from '../../../components/HelperText';
 import { ListGroup } from '../../../components/ListGroup';
 import { Section } from '../../../components/Section';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { Typography } from '../../../components/Typography';
 import { useFocusedField } from '../../../hooks/useFocusedField';
 import { formatValue2Name } from '../../../i18n/valueFormatter';
 import { textVariants } from '../../../theme';
@@ -48,9 +48,9 @@ function SecondValueControl({ viewModel }: EntryEditorProps) {
       ]}
       onPress={inputs.focusValue2}
     >
-      <Typography aria-hidden weight="medium" style={styles.name}>
+      <AppText aria-hidden weight="medium" style={styles.name}>
         {name}
-      </Typography>
+      </AppText>
       <View style={styles.controls}>
         <ValueInputGroup
           viewModel={viewModel}

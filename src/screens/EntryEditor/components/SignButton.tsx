@@ -14,7 +14,7 @@ export function SignButton({ viewModel, valueKey }: EntryEditorProps & { valueKe
     <IconButton
       icon="plus-minus-variant"
       color="textSecondary"
-      label={isValue1 ? t('entryEditor.toggleSign') : t('entryEditor.toggleValue2Sign', { name })}
+      label={isValue1 ? t('entryEditor.invertSign') : t('entryEditor.invertValue2Sign', { name })}
       style={isValue1 && styles.outlined}
       onPress={() => viewModel.inputs.toggleValueSign(valueKey)}
     />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { HelperText } from '../../../components/HelperText';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import type { IconName } from '../../../models/icons';
 import { useStyles } from '../styles/TimeFields.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
@@ -13,13 +13,13 @@ function PickerField({
   icon,
   text,
   accessibilityLabel,
-  openPicker,
+  showPicker,
 }: PickerButton & { icon: IconName }) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={accessibilityLabel} style={styles.field} onPress={openPicker}>
+    <Touchable aria-label={accessibilityLabel} style={styles.field} onPress={showPicker}>
       <Icon name={icon} />
-      <Typography style={styles.text}>{text}</Typography>
+      <AppText style={styles.text}>{text}</AppText>
     </Touchable>
   );
 }

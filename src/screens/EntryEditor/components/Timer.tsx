@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText, type AppTextProps } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ElapsedTime } from '../../../components/ElapsedTime';
 import { MetricBadge } from '../../../components/MetricBadge';
-import { Typography, type TypographyProps } from '../../../components/Typography';
 import { formatStopwatch } from '../../../i18n/formatDuration';
 import { BADGE_SIZE, useStyles } from '../styles/Timer.styles';
 import type { EntryEditorProps } from '../viewmodel/useEntryEditorViewModel';
 
-const DISPLAY_PROPS: TypographyProps = {
+const DISPLAY_PROPS: AppTextProps = {
   variant: 'display',
   numberOfLines: 1,
   adjustsFontSizeToFit: true,
@@ -27,16 +27,16 @@ export function Timer({ viewModel: { metric, timer, form } }: EntryEditorProps) 
         {isRunning && timer.timerStart ? (
           <ElapsedTime startTimestamp={timer.timerStart} {...DISPLAY_PROPS} />
         ) : (
-          <Typography color="textSecondary" {...DISPLAY_PROPS}>
+          <AppText color="textSecondary" {...DISPLAY_PROPS}>
             {formatStopwatch(isStopped ? form.fields.value1 ?? 0 : 0)}
-          </Typography>
+          </AppText>
         )}
-        <Typography weight="medium" align="center">
+        <AppText weight="medium" align="center">
           {timer.statusText}
-        </Typography>
-        <Typography variant="bodySmall" color="textSecondary" align="center" style={styles.hint}>
+        </AppText>
+        <AppText variant="bodySmall" color="textSecondary" align="center" style={styles.hint}>
           {t(isStopped ? 'entryEditor.timer.stoppedHint' : 'entryEditor.timer.hint')}
-        </Typography>
+        </AppText>
       </View>
       <View style={styles.actions}>
         {isRunning && (

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, Platform, Pressable, TextInput, View } from 'react-native';
-import { Typography } from '../../../components/Typography';
+import { AppText } from '../../../components/AppText';
 import { useTheme } from '../../../hooks/useTheme';
 import type { ValuePart } from '../../../i18n/valueText';
 import type { ColorName } from '../../../theme';
@@ -71,7 +71,7 @@ export function ValueInput({
     >
       <View style={[styles.field, isSelected && styles.selected]}>
         {/* This invisible copy of the text gives the input its width. */}
-        <Typography
+        <AppText
           aria-hidden
           allowFontScaling={false}
           numberOfLines={1}
@@ -82,7 +82,7 @@ export function ValueInput({
           ]}
         >
           {text || placeholder}
-        </Typography>
+        </AppText>
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -104,7 +104,7 @@ export function ValueInput({
         {isPadTarget && !isSelected && <View style={styles.caret} />}
       </View>
       {unit !== undefined && (
-        <Typography
+        <AppText
           aria-hidden
           variant="subheading"
           weight="medium"
@@ -113,7 +113,7 @@ export function ValueInput({
           style={styles.unit}
         >
           {unit}
-        </Typography>
+        </AppText>
       )}
     </Pressable>
   );

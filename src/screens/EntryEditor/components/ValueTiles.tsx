@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { MAX_RATING, MIN_RATING } from '../../../models/limits';
 import { useStyles } from '../styles/ValueTiles.styles';
@@ -31,9 +31,9 @@ export function ValueTiles({ kind, label, value, onChange }: ValueTilesProps) {
             style={[styles.tile, isSelected && styles.selected]}
             onPress={() => onChange(tileValue)}
           >
-            <Typography variant="heading" weight="semibold" color={isSelected ? 'primary' : 'text'}>
+            <AppText variant="heading" weight="semibold" color={isSelected ? 'primary' : 'text'}>
               {formatValueParts(tileValue, { kind }).figure}
-            </Typography>
+            </AppText>
           </Touchable>
         );
       })}

@@ -18,7 +18,7 @@ import type { EntryForm } from './useEntryForm';
 export interface PickerButton {
   text: string;
   accessibilityLabel: string;
-  openPicker(): void;
+  showPicker(): void;
 }
 
 export interface TimeControl {
@@ -46,7 +46,7 @@ export function useTimeControls({ draft, durationMode, updateDraft }: EntryForm)
     return {
       text,
       accessibilityLabel: t('entryEditor.qualifiedLabel', { name: request.title, detail: text }),
-      openPicker() {
+      showPicker() {
         Keyboard.dismiss();
         pickerSheet.open(request);
       },

@@ -4,7 +4,7 @@ import { useDeviceServices } from '../../../hooks/useDeviceServices';
 import { useFormatter } from '../../../hooks/useFormatter';
 import {
   formatValueText,
-  toggleSign,
+  invertSign,
   type ValuePart,
   type ValueText,
 } from '../../../i18n/valueText';
@@ -78,7 +78,7 @@ export function useValueInputs(form: EntryForm, { kind, value2Kind }: Metric) {
     },
 
     toggleValueSign(valueKey: ValueKey) {
-      changeText(valueKey, 'number', toggleSign(draft[valueKey].number));
+      changeText(valueKey, 'number', invertSign(draft[valueKey].number));
     },
 
     /** Sets a complete value. After value 1, the number pad moves on to value 2. */

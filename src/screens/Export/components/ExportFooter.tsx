@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { HelperText } from '../../../components/HelperText';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { ProgressRow } from './ProgressRow';
 
@@ -36,9 +36,9 @@ export function ExportFooter({
       {isBusy ? (
         <ProgressRow fraction={progressFraction} onCancel={onCancel} />
       ) : (
-        <Typography variant="caption" color="textSecondary" align="center" aria-live="polite">
+        <AppText variant="caption" color="textSecondary" align="center" aria-live="polite">
           {hasSelection ? summary : t('exportScreen.nothingSelected')}
-        </Typography>
+        </AppText>
       )}
       <Button
         icon="export-variant"

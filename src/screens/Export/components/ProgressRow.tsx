@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Typography } from '../../../components/Typography';
 import { useStyles } from '../styles/ProgressRow.styles';
 
 /** The rest of the bar stands for writing the file, which reports no progress. */
@@ -21,9 +21,9 @@ export function ProgressRow({ fraction, onCancel }: ProgressRowProps) {
   return (
     <View style={styles.row}>
       <View style={styles.status}>
-        <Typography variant="bodySmall" color="textSecondary" aria-live="polite">
+        <AppText variant="bodySmall" color="textSecondary" aria-live="polite">
           {label}
-        </Typography>
+        </AppText>
         <ProgressBar label={label} fraction={fraction * ROW_STAGE_SHARE} />
       </View>
       <Button isCompact variant="text" label={t('common.cancel')} onPress={onCancel} />

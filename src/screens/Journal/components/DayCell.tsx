@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DayActivity } from '../../../analytics/timeline/activity';
+import { AppText } from '../../../components/AppText';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import { useCalendar } from '../../../hooks/useCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles } from '../styles/DayCell.styles';
@@ -35,17 +35,13 @@ export function DayCell({ activity, isSelected, showsWeekday, ...touchableProps 
       {...touchableProps}
     >
       {showsWeekday && (
-        <Typography
-          variant="controlSmall"
-          color={highlightColor ?? 'textSecondary'}
-          numberOfLines={1}
-        >
+        <AppText variant="controlSmall" color={highlightColor ?? 'textSecondary'} numberOfLines={1}>
           {formatDay(day, 'shortWeekday')}
-        </Typography>
+        </AppText>
       )}
-      <Typography variant="control" weight="semibold" color={highlightColor}>
+      <AppText variant="control" weight="semibold" color={highlightColor}>
         {formatDay(day, 'day')}
-      </Typography>
+      </AppText>
       <View style={styles.dots}>
         {metrics.slice(0, MAX_DOT_COUNT).map(({ id, colour }) => (
           <View key={id} style={[styles.dot, { backgroundColor: colour }]} />

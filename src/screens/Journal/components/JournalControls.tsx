@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { SearchField } from '../../../components/SearchField';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../hooks/useTheme';
 import { getMetricIcon } from '../../../models/icons';
@@ -49,9 +49,9 @@ export function JournalControls({ viewModel }: JournalProps) {
         </View>
       )}
       {statusText !== undefined && (
-        <Typography aria-live="polite" variant="caption" color="textSecondary">
+        <AppText aria-live="polite" variant="caption" color="textSecondary">
           {statusText}
-        </Typography>
+        </AppText>
       )}
       {!search.isOpen && !isMonthView && <WeekStrip viewModel={viewModel} />}
     </>

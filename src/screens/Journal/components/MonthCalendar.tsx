@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { listWeekdays, type DayIndex } from '../../../analytics/day';
 import { getPeriodRange } from '../../../analytics/periods';
 import type { DayActivity } from '../../../analytics/timeline/activity';
+import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { Typography } from '../../../components/Typography';
 import { useCalendar } from '../../../hooks/useCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { DAYS_PER_WEEK } from '../../../utils/time';
@@ -69,7 +69,7 @@ export function MonthCalendar({
           label={t('journal.previous.month')}
           onPress={() => onShiftMonth(-1)}
         />
-        <Typography
+        <AppText
           role="heading"
           aria-live="polite"
           weight="semibold"
@@ -77,7 +77,7 @@ export function MonthCalendar({
           style={styles.label}
         >
           {formatDay(selectedDay, 'monthYear')}
-        </Typography>
+        </AppText>
         <IconButton
           icon="chevron-right"
           label={t('journal.next.month')}
@@ -94,7 +94,7 @@ export function MonthCalendar({
       </View>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
         {listWeekdays(calendar.weekStart).map(weekday => (
-          <Typography
+          <AppText
             key={weekday}
             variant="controlSmall"
             color="textSecondary"
@@ -103,7 +103,7 @@ export function MonthCalendar({
             style={styles.label}
           >
             {formatWeekday(weekday, 'short')}
-          </Typography>
+          </AppText>
         ))}
       </View>
       {weeks.map(renderWeek)}

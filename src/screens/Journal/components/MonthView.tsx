@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, View, type ListRenderItemInfo } from 'react-native';
 import type { DayIndex } from '../../../analytics/day';
 import type { MetricActivity } from '../../../analytics/timeline/activity';
+import { AppText } from '../../../components/AppText';
 import { RowFrame } from '../../../components/entries/RowFrame';
 import { HelperText } from '../../../components/HelperText';
 import { ListRow } from '../../../components/ListRow';
 import { MetricBadge } from '../../../components/MetricBadge';
-import { Typography } from '../../../components/Typography';
 import { useCalendar } from '../../../hooks/useCalendar';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles } from '../styles/MonthView.styles';
@@ -60,9 +60,9 @@ export function MonthView({ viewModel }: JournalProps) {
         onShiftMonth={shiftMonth}
       />
       {!isCurrentMonth && <TodayButton onPress={selectToday} />}
-      <Typography role="heading" variant="label" color="textSecondary" style={styles.summaryTitle}>
+      <AppText role="heading" variant="label" color="textSecondary" style={styles.summaryTitle}>
         {t('journal.monthSummary', { month: formatDay(selectedDay, 'longMonthYear') })}
-      </Typography>
+      </AppText>
     </View>
   );
 

@@ -2,11 +2,11 @@ import orderBy from 'lodash/orderBy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Streaks } from '../../../analytics/streaks';
+import { AppText } from '../../../components/AppText';
 import { HelperText } from '../../../components/HelperText';
 import { IconLabel } from '../../../components/IconLabel';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Section } from '../../../components/Section';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStyles } from '../styles/LongestRuns.styles';
 
@@ -36,17 +36,17 @@ export function LongestRuns({ streaks: { runs, period, currentStreak }, tint }: 
           return (
             <View accessible key={run.firstDay} style={styles.run}>
               <View style={styles.labels}>
-                <Typography variant="bodySmall" style={styles.dates}>
+                <AppText variant="bodySmall" style={styles.dates}>
                   {formatDaySpan(run.firstDay, run.lastDay)}
-                </Typography>
+                </AppText>
                 {run === currentRun ? (
                   <IconLabel icon="fire" color="streak" variant="bodySmall" weight="bold">
                     {length}
                   </IconLabel>
                 ) : (
-                  <Typography variant="bodySmall" weight="bold">
+                  <AppText variant="bodySmall" weight="bold">
                     {length}
-                  </Typography>
+                  </AppText>
                 )}
               </View>
               <View aria-hidden>

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Figure } from '../../../components/Figure';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import { joinValueParts } from '../../../i18n/valueFormatter';
 import { countGridColumns } from '../services/countGridColumns';
@@ -47,9 +47,9 @@ export function StatisticGrid({ items, onSelect }: StatisticGridProps) {
                 style={styles.figure}
               />
             </View>
-            <Typography variant="caption" color="textSecondary">
+            <AppText variant="caption" color="textSecondary">
               {label}
-            </Typography>
+            </AppText>
           </Touchable>
         );
       })}

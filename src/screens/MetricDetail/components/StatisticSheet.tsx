@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Figure } from '../../../components/Figure';
-import { Typography } from '../../../components/Typography';
 import type { Sheet } from '../../../hooks/useSheet';
 import type { StatisticItem } from '../services/statisticItems';
 
@@ -26,7 +26,7 @@ export function StatisticSheet({ sheet, children }: StatisticSheetProps) {
       footer={<Button variant="secondary" label={t('common.done')} onPress={sheet.close} />}
     >
       {value && <Figure variant="title" {...value} />}
-      <Typography color="textSecondary">{explanation}</Typography>
+      <AppText color="textSecondary">{explanation}</AppText>
       {children}
     </BottomSheet>
   );

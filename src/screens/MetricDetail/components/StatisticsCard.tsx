@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import type { MetricHistory } from '../../../analytics/history';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { RangeSelector } from '../../../components/RangeSelector';
 import { Section } from '../../../components/Section';
-import { Typography } from '../../../components/Typography';
 import { formatValue2Name } from '../../../i18n/valueFormatter';
 import { useStyles } from '../styles/StatisticsCard.styles';
 import { useStatisticsViewModel } from '../viewmodel/useStatisticsViewModel';
@@ -20,12 +20,12 @@ export function StatisticsCard({ history }: { history: MetricHistory }) {
       <View>
         <RangeSelector range={viewModel.range} onChange={viewModel.setRange} />
         <View style={styles.captions}>
-          <Typography variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {viewModel.daySpanText}
-          </Typography>
-          <Typography variant="caption" color="textSecondary">
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
             {viewModel.entryCountText}
-          </Typography>
+          </AppText>
         </View>
       </View>
       <StatisticGrid items={mainItems} onSelect={explanationSheet.open} />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Metric } from '../../../models/metric';
 import type { Headline } from '../services/buildHeadline';
@@ -25,20 +25,20 @@ export function SummaryHeadline({ metric, headline, onPress }: SummaryHeadlinePr
       <MetricBadge metric={metric} />
       <View style={styles.texts}>
         <View style={styles.value}>
-          <Typography variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.text}>
+          <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.text}>
             {headline.figure}
-          </Typography>
+          </AppText>
           {headline.unit !== undefined && (
-            <Typography variant="inlineUnit" color="textSecondary" style={styles.text}>
+            <AppText variant="inlineUnit" color="textSecondary" style={styles.text}>
               {headline.unit}
-            </Typography>
+            </AppText>
           )}
         </View>
         {headline.caption !== undefined && (
           <View style={styles.caption}>
-            <Typography variant="caption" color="textSecondary" style={styles.text}>
+            <AppText variant="caption" color="textSecondary" style={styles.text}>
               {headline.caption}
-            </Typography>
+            </AppText>
             <Icon name="chevron-right" size={size.iconSmall} />
           </View>
         )}

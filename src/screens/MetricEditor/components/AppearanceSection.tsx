@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { Section } from '../../../components/Section';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import { useSheet } from '../../../hooks/useSheet';
 import { getMetricIcon } from '../../../models/icons';
 import { BADGE_SIZE, useStyles } from '../styles/AppearanceSection.styles';
@@ -30,9 +30,9 @@ export function AppearanceSection({ form: { draft, updateDraft } }: MetricFormPr
           onPress={openIconSheet}
         >
           <MetricBadge metric={draft} size={BADGE_SIZE} />
-          <Typography variant="controlSmall" weight="semibold" color="primary">
+          <AppText variant="controlSmall" weight="semibold" color="primary">
             {t('metricEditor.icon.change')}
-          </Typography>
+          </AppText>
         </Touchable>
         <ColourPicker value={draft.colour} onChange={colour => updateDraft({ colour })} />
       </View>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Typography } from '../../../components/Typography';
+import { AppText } from '../../../components/AppText';
 import { useFontScale } from '../../../hooks/useFontScale';
 import { MIN_CONTROL_WIDTH, useStyles } from '../styles/FormRow.styles';
 
@@ -16,9 +16,9 @@ export function FormRow({ title, children }: FormRowProps) {
   const flexBasis = MIN_CONTROL_WIDTH * useFontScale('control');
   return (
     <View style={styles.row}>
-      <Typography aria-hidden weight="medium" style={styles.title}>
+      <AppText aria-hidden weight="medium" style={styles.title}>
         {title}
-      </Typography>
+      </AppText>
       <View style={[styles.control, { flexBasis }]}>{children}</View>
     </View>
   );

@@ -4,7 +4,7 @@ import { HelperText } from '../../../components/HelperText';
 import { IconButton } from '../../../components/IconButton';
 import { TextField } from '../../../components/TextField';
 import { useFormatter } from '../../../hooks/useFormatter';
-import { DURATION_PARTS, toggleSign } from '../../../i18n/valueText';
+import { DURATION_PARTS, invertSign } from '../../../i18n/valueText';
 import { useStyles } from '../styles/GoalSection.styles';
 import type { MetricFormProps } from '../viewmodel/useMetricForm';
 
@@ -31,8 +31,8 @@ export function GoalNumberField({ form }: MetricFormProps) {
           <IconButton
             icon="plus-minus-variant"
             color="textSecondary"
-            label={t('entryEditor.toggleSign')}
-            onPress={() => changeText(toggleSign(text.number))}
+            label={t('entryEditor.invertSign')}
+            onPress={() => changeText(invertSign(text.number))}
           />
         )
       }

@@ -1,13 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { IconBadge } from '../../../components/IconBadge';
 import { SearchField } from '../../../components/SearchField';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import type { SheetState } from '../../../hooks/useSheet';
 import { useTheme } from '../../../hooks/useTheme';
 import type { MetricIconName } from '../../../models/icons';
@@ -74,9 +74,9 @@ export function IconPickerSheet({ sheet, tint, value, onChange }: IconPickerShee
         style={styles.list}
         contentContainerStyle={styles.listContent}
         ListEmptyComponent={
-          <Typography color="textSecondary" align="center" style={styles.emptyText}>
+          <AppText color="textSecondary" align="center" style={styles.emptyText}>
             {t('metricEditor.icon.noMatch')}
-          </Typography>
+          </AppText>
         }
       />
     </BottomSheet>

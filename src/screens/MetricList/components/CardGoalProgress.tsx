@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { GoalProgress } from '../../../analytics/goals';
+import { AppText } from '../../../components/AppText';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../hooks/useTheme';
 import { joinValueParts } from '../../../i18n/valueFormatter';
@@ -32,9 +32,9 @@ export function CardGoalProgress({ metric, progress }: CardGoalProgressProps) {
         tint={status === 'exceeded' ? colors.error : metric.colour}
         style={styles.bar}
       />
-      <Typography variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary">
         {joinValueParts(formatProgressParts(value, goal, measurement))}
-      </Typography>
+      </AppText>
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MetricSummary } from '../../../analytics/metricSummary';
+import { AppText } from '../../../components/AppText';
 import { IconLabel } from '../../../components/IconLabel';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { GoalStatusLabel } from '../../../components/metrics/GoalStatusLabel';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Metric } from '../../../models/metric';
 import { useStyles } from '../styles/CardHeading.styles';
@@ -26,15 +26,15 @@ export function CardHeading({ metric, summary }: CardHeadingProps) {
       <MetricBadge metric={metric} />
       <View style={styles.titles}>
         <View style={styles.nameRow}>
-          <Typography weight="semibold" numberOfLines={2} style={styles.name}>
+          <AppText weight="semibold" numberOfLines={2} style={styles.name}>
             {metric.name}
-          </Typography>
+          </AppText>
           {goalProgress?.isSatisfied && <GoalStatusLabel metric={metric} progress={goalProgress} />}
         </View>
         <View style={styles.details}>
-          <Typography variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {formatEntryCount(entryCount)}
-          </Typography>
+          </AppText>
           {isExceeded && <GoalStatusLabel metric={metric} progress={goalProgress} />}
           {!isExceeded && currentStreak > 0 && (
             <IconLabel

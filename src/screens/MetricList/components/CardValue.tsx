@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { ElapsedTime } from '../../../components/ElapsedTime';
 import { Figure } from '../../../components/Figure';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Entry } from '../../../models/entry';
 import type { Metric } from '../../../models/metric';
@@ -25,17 +25,17 @@ export function CardValue({ metric, lastEntry, timerStart }: CardValueProps) {
     return (
       <View style={[styles.value, styles.besideSparkline]}>
         <ElapsedTime startTimestamp={timerStart} variant="heading" color="primary" />
-        <Typography variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary">
           {t('metricList.timerRunning')}
-        </Typography>
+        </AppText>
       </View>
     );
   }
   if (!lastEntry) {
     return (
-      <Typography variant="bodySmall" color="textSecondary" style={styles.hint}>
+      <AppText variant="bodySmall" color="textSecondary" style={styles.hint}>
         {t(metric.goalValue === 0 ? 'metricList.noEntriesForZeroGoal' : 'metricList.noEntries')}
-      </Typography>
+      </AppText>
     );
   }
   return <LastEntryValue metric={metric} entry={lastEntry} />;
@@ -51,9 +51,9 @@ function LastEntryValue({ metric, entry }: { metric: Metric; entry: Entry }) {
   return (
     <View style={[styles.value, isShort && styles.besideSparkline]}>
       <Figure figure={isEvent ? age : figure} unit={unit} />
-      <Typography variant="caption" color="textSecondary">
+      <AppText variant="caption" color="textSecondary">
         {details.filter(Boolean).join(' · ')}
-      </Typography>
+      </AppText>
     </View>
   );
 }

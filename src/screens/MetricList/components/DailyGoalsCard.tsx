@@ -1,9 +1,9 @@
 import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconLabel } from '../../../components/IconLabel';
-import { Typography } from '../../../components/Typography';
 import { useStyles } from '../styles/DailyGoalsCard.styles';
 import { useDailyGoals } from '../viewmodel/useDailyGoals';
 
@@ -27,13 +27,13 @@ export function DailyGoalsCard() {
   return (
     <Card accessible style={styles.card}>
       <View style={styles.titleRow}>
-        <Typography weight="semibold">
+        <AppText weight="semibold">
           {t('metricList.goalsMet', { metCount, count: goalCount })}
-        </Typography>
+        </AppText>
         {pendingNames.length > 0 && (
-          <Typography variant="caption" color="textSecondary">
+          <AppText variant="caption" color="textSecondary">
             {t('metricList.goalsToGo', { names })}
-          </Typography>
+          </AppText>
         )}
         {metCount === goalCount && (
           <IconLabel icon="check-circle" color="success">

@@ -4,10 +4,10 @@ import upperFirst from 'lodash/upperFirst';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { ChipSelector } from '../../../components/ChipSelector';
 import { EmptyState } from '../../../components/EmptyState';
-import { Typography } from '../../../components/Typography';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Metric } from '../../../models/metric';
 import { useStyles } from '../styles/MetricCardList.styles';
@@ -51,9 +51,9 @@ export function MetricCardList({ viewModel }: MetricListProps) {
 
   const footer = (
     <View style={styles.footer}>
-      <Typography variant="caption" color="textSecondary" align="center">
+      <AppText variant="caption" color="textSecondary" align="center">
         {t('metricList.gestureHint')}
-      </Typography>
+      </AppText>
       {viewModel.canReorder && (
         <Button
           isCompact

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { IconLabel } from '../../../components/IconLabel';
 import { MetricBadge } from '../../../components/MetricBadge';
 import { Touchable } from '../../../components/Touchable';
-import { Typography } from '../../../components/Typography';
 import type { PresetItem } from '../services/presetRows';
 import { useStyles } from '../styles/PresetCard.styles';
 
@@ -29,10 +29,10 @@ export function PresetCard({ preset, description, isAdded, onPress }: PresetCard
             </IconLabel>
           )}
         </View>
-        <Typography weight="semibold">{preset.name}</Typography>
-        <Typography variant="caption" color="textSecondary">
+        <AppText weight="semibold">{preset.name}</AppText>
+        <AppText variant="caption" color="textSecondary">
           {description}
-        </Typography>
+        </AppText>
       </Card>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Typography } from '../../../components/Typography';
+import { AppText } from '../../../components/AppText';
 import { useFormatter } from '../../../hooks/useFormatter';
 import {
   buildPresetRows,
@@ -30,9 +30,9 @@ export function PresetList({ items, onOpenPreset }: PresetListProps) {
   function renderRow({ item: row }: { item: PresetRow }) {
     if (row.type === 'header') {
       return (
-        <Typography role="heading" variant="label" color="textSecondary" style={styles.header}>
+        <AppText role="heading" variant="label" color="textSecondary" style={styles.header}>
           {formatCategory(row.category)}
-        </Typography>
+        </AppText>
       );
     }
     return (

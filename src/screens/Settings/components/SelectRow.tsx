@@ -1,9 +1,9 @@
+import { AppText } from '../../../components/AppText';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import type { SelectProps } from '../../../components/selectOption';
-import { Typography } from '../../../components/Typography';
 import { useSheet } from '../../../hooks/useSheet';
 
 export function SelectRow<Value>({
@@ -29,7 +29,7 @@ export function SelectRow<Value>({
         onPress={sheet.open}
       />
       <BottomSheet sheet={sheet} title={label}>
-        <Typography color="textSecondary">{hint}</Typography>
+        <AppText color="textSecondary">{hint}</AppText>
         <ListGroup>
           {options.map(option => (
             <ListRow

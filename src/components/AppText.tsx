@@ -1,23 +1,23 @@
 import { Text, type TextProps } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { maxFontScales, type ColorName, type FontWeight, type TextVariant } from '../theme';
-import { alignmentStyles, variantStyles, weightStyles } from './styles/Typography.styles';
+import { alignmentStyles, variantStyles, weightStyles } from './styles/AppText.styles';
 
-export interface TypographyProps extends TextProps {
+export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;
   align?: 'center' | 'right';
 }
 
-export function Typography({
+export function AppText({
   variant = 'body',
   color = 'text',
   weight,
   align,
   style,
   ...textProps
-}: TypographyProps) {
+}: AppTextProps) {
   const { colors } = useTheme();
   return (
     <Text

@@ -6,10 +6,10 @@ import { Section } from '../../../components/Section';
 import { TextField } from '../../../components/TextField';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useTheme } from '../../../hooks/useTheme';
-import { useStyles } from '../styles/CategorySection.styles';
+import { useStyles } from '../styles/CategorySelector.styles';
 import type { MetricFormProps } from '../viewmodel/useMetricForm';
 
-export function CategorySection({ form }: MetricFormProps) {
+export function CategorySelector({ form }: MetricFormProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { size } = useTheme();
