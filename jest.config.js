@@ -20,6 +20,8 @@ module.exports = {
   testEnvironment: '<rootDir>/test/timeZoneEnvironment.js',
   testTimeout: 30000,
   clearMocks: true,
+  // Each screen suite loads the whole app; the limit restarts a worker before its heap fills.
+  workerIdleMemoryLimit: '1GB',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transform: {
