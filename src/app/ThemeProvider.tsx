@@ -1,4 +1,4 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useDeviceServices } from '../hooks/useDeviceServices';
@@ -13,7 +13,8 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
   const themeSetting = useAppSelector(state => selectSettings(state).theme);
   const systemScheme = useColorScheme();
   const scheme = themeSetting === 'auto' ? systemScheme : themeSetting;
-  const theme = scheme === 'dark' ? darkTheme : lightTheme;
+  // A change re-renders every mounted screen; a deferred render does that in slices.
+  const theme = useDeferredValue(scheme === 'dark' ? darkTheme : lightTheme);
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import type { ReactNode, RefObject } from 'react';
+import { useDeferredValue, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, useWindowDimensions, View, type ScrollView } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
@@ -32,6 +32,8 @@ export function Screen({
   const bottomInset = headerProps.type === 'tab' ? 0 : insets.bottom;
   // An iOS modal starts below the top of the window, which KeyboardAvoidingView does not measure.
   const modalOffset = useWindowDimensions().height - useSafeAreaFrame().height;
+  // The body mounts in a deferred, interruptible render, so navigation does not wait for it.
+  const body = useDeferredValue(true, false) && children;
 
   return (
     <KeyboardAvoidingView
@@ -48,10 +50,10 @@ export function Screen({
       <View style={styles.body}>
         {isScrollable ? (
           <KeyboardAwareScrollView ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
-            {children}
+            {body}
           </KeyboardAwareScrollView>
         ) : (
-          children
+          body
         )}
         <SnackbarOutlet />
       </View>
