@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import path from 'node:path';
-import { maxFontScales, textVariants, type TextVariant } from '../../src/theme';
+import {
+  darkTheme,
+  lightTheme,
+  maxFontScales,
+  textVariants,
+  type TextVariant,
+} from '../../src/theme';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const LAYOUT_DELAY_MS = 350;
@@ -42,6 +48,19 @@ function enlargeText(fontScales: typeof FONT_SCALES): Animation[] {
   });
 }
 
+/** Waits for the theme's background, because the app applies a theme in a deferred render. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  const { colors } = colorScheme === 'dark' ? darkTheme : lightTheme;
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(hexColor => {
+    // A style declaration converts the colour to the form that getComputedStyle returns.
+    const { style } = document.createElement('div');
+    style.color = hexColor;
+    const views = [...document.querySelectorAll('#root div')];
+    return views.some(view => getComputedStyle(view).backgroundColor === style.color);
+  }, colors.background);
+}
+
 async function setFontScale(page: Page, fontScale: number): Promise<void> {
   await page.evaluate(scale => {
     document.documentElement.style.fontSize = `${scale}em`;
@@ -63,7 +82,7 @@ export async function captureScreen(
   options: { height?: number } = {},
 ): Promise<void> {
   for (const { name, colorScheme, width, height } of CONFIGURATIONS) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await page.setViewportSize({ width, height: options.height ?? height });
     await saveScreenshot(page, `${screenName}.${name}`);
   }
