@@ -3,7 +3,7 @@ import { test as baseTest, expect, type Page } from '@playwright/test';
 import { buildEntrySequence } from '../test/buildEntrySequence';
 import { buildChartConfig, buildMetric } from '../test/builders';
 import { sortRecordSet } from '../test/testStore';
-import { authenticate, E2E_PASSWORD, generateEmail } from './support/account';
+import { authenticateUser, E2E_PASSWORD, generateEmail } from './support/account';
 import { pressButton } from './support/controls';
 import { openApp } from './support/openApp';
 import { readStoredRecords } from './support/readStoredRecords';
@@ -28,7 +28,7 @@ const TRANSFER_TIMEOUT = { timeout: 90000 };
 
 async function saveToNewAccount(page: Page) {
   const email = generateEmail();
-  await authenticate(page, 'Create account', email);
+  await authenticateUser(page, 'Create account', email);
   await pressButton(page, /^Save to server/);
   await pressButton(page, 'Create the backup');
   await expect(page.getByRole('heading', { name: 'Saved to server' })).toBeVisible(
@@ -39,7 +39,7 @@ async function saveToNewAccount(page: Page) {
 }
 
 async function restoreAccount(page: Page, email: string) {
-  await authenticate(page, 'Sign in', email);
+  await authenticateUser(page, 'Sign in', email);
   await pressButton(page, /^Restore from server/);
   await pressButton(page, 'Restore the backup');
   await expect(page.getByRole('heading', { name: 'Restored' })).toBeVisible(TRANSFER_TIMEOUT);
@@ -81,12 +81,12 @@ test('an open screen learns that another device changed the backup', async ({
   freshInstall,
 }) => {
   const email = generateEmail();
-  await authenticate(freshInstall, 'Create account', email);
+  await authenticateUser(freshInstall, 'Create account', email);
   await pressButton(freshInstall, 'Sync');
   await pressButton(freshInstall, 'Done');
 
   await openAppWithRecords(page, records);
-  await authenticate(page, 'Sign in', email);
+  await authenticateUser(page, 'Sign in', email);
   await pressButton(page, 'Sync');
 
   await expect(freshInstall.getByText('Another device has changed the backup')).toBeVisible();
@@ -94,7 +94,7 @@ test('an open screen learns that another device changed the backup', async ({
 
 test('deleting the account signs out another device', async ({ page, freshInstall }) => {
   await openAppWithRecords(page, records);
-  await authenticate(freshInstall, 'Sign in', await saveToNewAccount(page));
+  await authenticateUser(freshInstall, 'Sign in', await saveToNewAccount(page));
 
   await pressButton(page, 'Delete account');
   await page.getByLabel('Password', { exact: true }).fill(E2E_PASSWORD);

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Page } from '@playwright/test';
 import { buildEntrySequence } from '../test/buildEntrySequence';
 import { buildMetric } from '../test/builders';
-import { authenticate, generateEmail } from './support/account';
+import { authenticateUser, generateEmail } from './support/account';
 import { pressButton } from './support/controls';
 import { openExportScreen } from './support/openExportScreen';
 import { openAppWithRecords } from './support/seedApp';
@@ -19,7 +19,7 @@ async function readSharedFile(page: Page, buttonName: string) {
 test('a workbook kept on the server is shared byte for byte', async ({ page }) => {
   const metric = buildMetric();
   await openAppWithRecords(page, { metrics: [metric], entries: buildEntrySequence(metric.id, 3) });
-  await authenticate(page, 'Create account', generateEmail());
+  await authenticateUser(page, 'Create account', generateEmail());
   await pressButton(page, 'Back');
 
   await openExportScreen(page);

@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { buildMetric } from '../../test/builders';
 import { buildWorkbookMetadata } from '../../test/fakes/FakeApi';
-import { authenticate, generateEmail, openAccountScreen } from '../support/account';
+import { authenticateUser, generateEmail, openAccountScreen } from '../support/account';
 import { pressButton } from '../support/controls';
 import { captureScreen } from '../support/captureScreen';
 import { openApp } from '../support/openApp';
@@ -38,7 +38,7 @@ test('sign in', async ({ page }) => {
 
 test('account: actions', async ({ page }) => {
   await openApp(page, '/?demo');
-  await authenticate(page, 'Create account', generateEmail());
+  await authenticateUser(page, 'Create account', generateEmail());
   await captureWhenVisible(page, 'No backup yet', 'account-noBackup');
 
   await pressButton(page, /^Restore from server/);
@@ -64,7 +64,7 @@ test('account: actions', async ({ page }) => {
 
 test('account: failures', async ({ page }) => {
   await openApp(page, '/?demo');
-  await authenticate(page, 'Create account', `a.rather.long.address.${generateEmail()}`);
+  await authenticateUser(page, 'Create account', `a.rather.long.address.${generateEmail()}`);
 
   await page.route('**/api/sync', () => {});
   await pressButton(page, 'Sync');
@@ -94,7 +94,7 @@ test('saved workbooks', async ({ page }) => {
     ),
   };
   await openApp(page);
-  await authenticate(page, 'Create account', generateEmail());
+  await authenticateUser(page, 'Create account', generateEmail());
   await pressButton(page, /^Saved workbooks/);
   await captureWhenVisible(page, 'No saved workbooks', 'savedWorkbooks-empty');
 
@@ -113,7 +113,7 @@ test('saved workbooks', async ({ page }) => {
 
 test('saved workbooks: unavailable', async ({ page }) => {
   await openApp(page);
-  await authenticate(page, 'Create account', generateEmail());
+  await authenticateUser(page, 'Create account', generateEmail());
   await page.route('**/api/workbooks', () => {});
   await pressButton(page, /^Saved workbooks/);
   await captureScreen(page, 'savedWorkbooks-loading');
@@ -130,12 +130,12 @@ test('saved workbooks: unavailable', async ({ page }) => {
 test('account: second phone', async ({ page }) => {
   const email = generateEmail();
   await openApp(page, '/?demo');
-  await authenticate(page, 'Create account', email);
+  await authenticateUser(page, 'Create account', email);
   await pressButton(page, 'Sync');
   await pressButton(page, 'Done');
 
   await openAppWithRecords(page, { metrics: [buildMetric()] });
-  await authenticate(page, 'Sign in', email);
+  await authenticateUser(page, 'Sign in', email);
   await pressButton(page, /^Save to server/);
   await captureWhenVisible(page, 'Save to server?', 'account-confirmSave');
   await pressButton(page, 'Cancel');

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { buildMetric } from '../../test/builders';
-import { authenticate, generateEmail } from '../support/account';
+import { authenticateUser, generateEmail } from '../support/account';
 import { pressButton } from '../support/controls';
 import { captureScreen } from '../support/captureScreen';
 import { longNameMetric } from '../support/longTextRecords';
@@ -56,7 +56,7 @@ test('export: failure and progress', async ({ page }) => {
 
 test('export: server copy', async ({ page, context }) => {
   await openApp(page, '/?demo');
-  await authenticate(page, 'Create account', generateEmail());
+  await authenticateUser(page, 'Create account', generateEmail());
   await pressButton(page, 'Back');
   await openExportScreen(page);
   await page.getByRole('switch').click();

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/utils/time';
 import { buildEntry, buildMetric } from '../../test/builders';
-import { authenticate, generateEmail } from '../support/account';
+import { authenticateUser, generateEmail } from '../support/account';
 import { captureScreen } from '../support/captureScreen';
 import { pressButton, selectOption } from '../support/controls';
 import { E2E_NOW, openApp } from '../support/openApp';
@@ -78,7 +78,7 @@ test('metric list with an overdue sync', async ({ page }) => {
   await openAppWithRecords(page, { metrics: [buildMetric({ name: 'Fern', kind: 'event' })] });
   await pressButton(page, 'Add entry to Fern');
   await pressButton(page, 'Save entry');
-  await authenticate(page, 'Create account', generateEmail());
+  await authenticateUser(page, 'Create account', generateEmail());
   await pressButton(page, 'Back');
   await page.getByRole('tab', { name: 'Metrics' }).click();
   await page.clock.fastForward(8 * MS_PER_DAY);

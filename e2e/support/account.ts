@@ -15,7 +15,7 @@ export async function openAccountScreen(page: Page): Promise<void> {
 }
 
 /** Goes from a tab to Account & Backup and signs in there. */
-export async function authenticate(
+export async function authenticateUser(
   page: Page,
   mode: 'Sign in' | 'Create account',
   email: string,

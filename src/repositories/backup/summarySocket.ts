@@ -22,7 +22,7 @@ export function subscribeToSummary(
   let socket: SummarySocket;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function connect() {
+  function connectSocket() {
     socket = openSocket();
     socket.onopen = () => socket.send(JSON.stringify(authentication));
     socket.onmessage = event => {
@@ -35,12 +35,12 @@ export function subscribeToSummary(
       if (event.code === UNAUTHORIZED_CLOSE_CODE) {
         listener.onUnauthorized();
       } else {
-        reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
+        reconnectTimer = setTimeout(connectSocket, RECONNECT_DELAY_MS);
       }
     };
   }
 
-  connect();
+  connectSocket();
   return () => {
     clearTimeout(reconnectTimer);
     socket.onmessage = null;

@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 import type { KeyValueStorage } from '../../device/DeviceServices';
 import type { LocalRecords } from '../../models/localRecords';
 import { yieldToEventLoop } from '../../utils/yieldToEventLoop';
-import { paginate, type Page } from './paginate';
+import { paginateRecords, type Page } from './paginateRecords';
 import {
   FORMAT_VERSION,
   PAGE_KEY_PREFIX,
@@ -83,7 +83,7 @@ export class PagedStorage {
     const pages = mapValues(lists, (list, name) =>
       list === this.storedLists[name]
         ? this.storedPages[name]
-        : paginate(list, this.storedPages[name] ?? []),
+        : paginateRecords(list, this.storedPages[name] ?? []),
     );
     const pageKeys = mapValues(pages, listPages => listPages.map(page => this.getPageKey(page)));
     const root: Root = {

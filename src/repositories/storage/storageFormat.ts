@@ -1,6 +1,6 @@
 import isPlainObject from 'lodash/isPlainObject';
 import type { LocalRecords } from '../../models/localRecords';
-import type { Page } from './paginate';
+import type { Page } from './paginateRecords';
 
 export const FORMAT_VERSION = 1;
 export const ROOT_KEY = 'root';

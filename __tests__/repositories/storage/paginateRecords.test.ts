@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { paginate } from '../../../src/repositories/storage/paginate';
+import { paginateRecords } from '../../../src/repositories/storage/paginateRecords';
 
 const splice = fc.record({
   index: fc.nat(5000),
@@ -15,12 +15,12 @@ function buildRecords(recordCount) {
 function assertAfterEachWrite(check) {
   const property = fc.property(writes, splicesByWrite => {
     const records = buildRecords(4000);
-    let previousPages = paginate(records, []);
+    let previousPages = paginateRecords(records, []);
     for (const splices of splicesByWrite) {
       for (const { index, removedCount, insertedCount } of splices) {
         records.splice(index, removedCount, ...buildRecords(insertedCount));
       }
-      const pages = paginate(records, previousPages);
+      const pages = paginateRecords(records, previousPages);
       check({ records, pages, previousPages });
       previousPages = pages;
     }
@@ -29,12 +29,12 @@ function assertAfterEachWrite(check) {
 }
 
 it('fills each page of a new list', () => {
-  expect(paginate(buildRecords(1200), []).map(page => page.length)).toEqual([500, 500, 200]);
+  expect(paginateRecords(buildRecords(1200), []).map(page => page.length)).toEqual([500, 500, 200]);
 });
 
 it('adds an appended record to a short last page', () => {
   const records = buildRecords(510);
-  const pages = paginate([...records, {}], paginate(records, []));
+  const pages = paginateRecords([...records, {}], paginateRecords(records, []));
 
   expect(pages.map(page => page.length)).toEqual([500, 11]);
 });

@@ -33,7 +33,10 @@ function splitEvenly(records: readonly object[]): Page[] {
  * Splits records into pages. An element of previousPages whose records are unchanged is reused at
  * any offset, so an insertion or removal does not change the later pages.
  */
-export function paginate(records: readonly object[], previousPages: readonly Page[]): Page[] {
+export function paginateRecords(
+  records: readonly object[],
+  previousPages: readonly Page[],
+): Page[] {
   const pagesByFirstRecord = new Map(previousPages.map(page => [page[0], page]));
   const pages: Page[] = [];
   let pagedCount = 0;
